@@ -1,0 +1,24 @@
+import { sql } from "kysely";
+
+class Argument {
+  constructor(name) {
+    this.name = name;
+  }
+}
+
+/**
+ * A query that is built once for each engine, for paths where building it would cost more than running it.
+ * `build(db, arg)` marks values with `arg("name")`; the result is `(db, values) => rows`.
+ */
+export function prepared(build) {
+  const byEngine = new Map();
+  return async (db, values) => {
+    const engine = db.getExecutor().adapter.constructor;
+    if (!byEngine.has(engine)) byEngine.set(engine, build(db, (name) => sql.val(new Argument(name))).compile());
+    const query = byEngine.get(engine);
+    const parameters = query.parameters.map((value) =>
+      value instanceof Argument ? (values[value.name] ?? null) : value
+    );
+    return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+}

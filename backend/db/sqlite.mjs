@@ -1,0 +1,37 @@
+import Database from "better-sqlite3";
+import { CompiledQuery, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from "kysely";
+import { LRUCache } from "lru-cache";
+
+class ImmediateDriver extends SqliteDriver {
+  // Taking the write lock first makes a transaction wait for another process, not fail halfway.
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+
+  // SQLite rolls back by itself on a full disk; a second rollback would fail and hide that cause.
+  async rollbackTransaction(connection) {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+class LocklessCompiler extends SqliteQueryCompiler {
+  // SQLite has one writer at a time, so the row locks that PostgreSQL needs are left out.
+  visitSelectModifier(node) {
+    if (!node.modifier?.startsWith("For")) super.visitSelectModifier(node);
+  }
+}
+
+export function sqliteDialect(path) {
+  const file = new Database(path);
+  file.pragma("journal_mode = WAL");
+  // An acknowledged write must outlive a power cut.
+  file.pragma("synchronous = FULL");
+  file.pragma("secure_delete = FAST");
+
+  const statements = new LRUCache({ max: 1000, memoMethod: (text) => file.prepare(text) });
+  const config = { database: { prepare: (text) => statements.memo(text), close: () => file.close() } };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => Object.assign(new ImmediateDriver(config), { file }),
+    createQueryCompiler: () => new LocklessCompiler()
+  });
+}

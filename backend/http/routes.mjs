@@ -1,0 +1,71 @@
+import { userOfToken } from "../accounts/sessions.mjs";
+import { refusals } from "./refusals.mjs";
+import { actOnce } from "./replays.mjs";
+import { filledText, id, object } from "./schemas.mjs";
+
+/** As `roles`: no session is needed. With `roles` left out, any signed-in user may call. */
+export const PUBLIC = "public";
+
+const NOTHING = object({});
+
+function requireSession(ctx, roles) {
+  return async (request) => {
+    request.token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+    request.user = request.token && (await userOfToken(ctx, request.token));
+    if (!request.user) throw refusals.unauthorized();
+    if (roles && !roles.includes(request.user.role)) throw refusals.forbidden();
+  };
+}
+
+async function defaultToEmptyBody(request) {
+  request.body ??= {};
+}
+
+/**
+ * Adds a route with its guard and schemas. `answer(ctx, request, reply)` gives the body; `reply: null` is for one
+ * that is not JSON. `options` go to Fastify as they are.
+ */
+export function route(app, method, url, { summary, roles, params, query, body, reply = NOTHING, answer, options }) {
+  const ids = Object.fromEntries([...url.matchAll(/:(\w+)/g)].map(([, name]) => [name, id]));
+  app.route({
+    method,
+    url,
+    onRequest: roles === PUBLIC ? [] : [requireSession(app.ctx, roles)],
+    preValidation: body ? [defaultToEmptyBody] : [],
+    schema: {
+      summary,
+      "x-roles": roles ?? "signed-in",
+      ...(roles !== PUBLIC && { security: [{ session: [] }] }),
+      ...(url.includes(":") && { params: object({ ...ids, ...params }) }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      ...(reply && { response: { 200: reply } })
+    },
+    handler: async (request, response) => (await answer(app.ctx, request, response)) ?? {},
+    ...options
+  });
+}
+
+export const read = (app, url, definition) => route(app, "GET", url, definition);
+
+/**
+ * Adds a signed-in write that is safe to repeat. `act(ctx, request)` runs in a transaction and returns the id of its
+ * record; `answer(ctx, request, id)` runs after the commit, and again for each repeat.
+ */
+export function write(app, method, url, { body = NOTHING, act, answer, ...definition }) {
+  route(app, method, url, {
+    ...definition,
+    body: {
+      ...body,
+      properties: { ...object({}, { clientRequestId: filledText(100) }).properties, ...body.properties }
+    },
+    answer: async (ctx, request) => {
+      const { user } = request;
+      if (definition.roles && user.deletionRequestedAt) throw refusals.deletion_pending();
+      const target = [method, url, ...Object.values(request.params)].join(" ");
+      const key = { userId: user.id, clientRequestId: request.body.clientRequestId, route: target };
+      const recordId = await actOnce(ctx, key, (ctx) => act(ctx, request));
+      return answer?.(ctx, request, recordId);
+    }
+  });
+}
