@@ -1,0 +1,19 @@
+import { useFonts } from "expo-font";
+import { Stack } from "expo-router";
+import { AppFrame } from "@/components/app-frame";
+import { stackOptions } from "@/components/role-stack";
+import { fontFiles } from "@/design/fonts";
+import { DataProvider } from "@/state/data-provider";
+
+export default function RootLayout() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  return (
+    <DataProvider>
+      {(fontsLoaded || fontError) && (
+        <AppFrame>
+          <Stack screenOptions={{ ...stackOptions, animation: "fade" }} />
+        </AppFrame>
+      )}
+    </DataProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { StatusBar } from "expo-status-bar";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { palette } from "@/design/tokens";
+import { ConfirmHost } from "./confirm";
+import { useDocumentLanguage } from "./document-language";
+import { DemoMark, OfflineBanner } from "./top-banners";
+import { ToastHost } from "./toast-host";
+
+/** What surrounds every screen: the status bar and keyboard's room, the banners, sheets, questions and toasts. */
+export function AppFrame({ children }) {
+  const insets = useSafeAreaInsets();
+  useDocumentLanguage();
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <StatusBar style="light" />
+      <BottomSheetModalProvider>
+        <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+          <DemoMark />
+          <OfflineBanner />
+          {children}
+        </KeyboardAvoidingView>
+      </BottomSheetModalProvider>
+      <ConfirmHost />
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.page, overflow: "hidden" }
+});

@@ -1,0 +1,39 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { corner, palette, size, space } from "@/design/tokens";
+import { Column } from "./layout";
+import { Heading, Text } from "./text";
+
+/** A question that must be answered first. Mount it to show it; `actions` are its buttons. */
+export function Dialog({ title, message, actions, onClose, children }) {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={styles.panel}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Heading size="title">{title}</Heading>
+            {Boolean(message) && <Text tone="secondary">{message}</Text>}
+            {children}
+            <Column gap={space.close} style={styles.actions}>
+              {actions}
+            </Column>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: palette.scrim },
+  panel: {
+    width: "91%",
+    maxWidth: size.column - 2 * space.gutter,
+    maxHeight: "90%",
+    borderRadius: corner.bar,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.raised
+  },
+  content: { gap: space.block, padding: space.gutter + space.tight },
+  actions: { marginTop: space.tight }
+});

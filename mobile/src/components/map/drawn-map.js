@@ -1,0 +1,102 @@
+import { useEffect, useState } from "react";
+import { Animated, StyleSheet, View } from "react-native";
+import Svg, { Circle, Line, Path } from "react-native-svg";
+import { palette, space, tint } from "@/design/tokens";
+import { distance } from "@/locales/format";
+import { Text } from "../text";
+import { BADGE_SIZE, MarkerBadge } from "./marker-badge";
+import { placeLabels } from "./place-labels";
+import { project, scaleBar } from "./projection";
+
+const MARKER_WIDTH = 132;
+const GLIDE_MS = 900;
+// The grid hangs from a fixed point, so that it moves with the land when the map is dragged.
+const GRID_ORIGIN = (view) => ({ lat: Math.round(view.lat), lng: Math.round(view.lng) });
+
+/** The map without tiles: markers, the straight line, a scale and the places around, at their true positions. */
+export function DrawnMap({ view, frame, markers, line, places }) {
+  const at = (point) => project(point, view, frame);
+  const scale = scaleBar(view);
+  const labels = placeLabels(places, markers, view, frame);
+  const [from, to] = line?.map(at) ?? [];
+  return (
+    <View aria-hidden style={styles.ground}>
+      <Svg width={frame.width} height={frame.height}>
+        <Path d={gridPath(at(GRID_ORIGIN(view)), scale.px, frame)} stroke={tint("accent", 0.06)} />
+        {labels.map(({ key, x, y, isVillage }) => (
+          <Circle key={key} cx={x} cy={y} r={isVillage ? 2 : 3.5} fill={palette.muted} />
+        ))}
+        {line && <Line x1={from.x} y1={from.y} x2={to.x} y2={to.y} {...dottedLine} />}
+      </Svg>
+      {labels.map(({ key, name, x, y, isVillage }) => (
+        <MapText
+          key={key}
+          tone={isVillage ? "muted" : "secondary"}
+          style={[styles.placed, { left: x + 7, top: y - 9 }]}
+        >
+          {name}
+        </MapText>
+      ))}
+      {markers.map((marker) => (
+        <Marker key={marker.kind} {...marker} {...at(marker)} />
+      ))}
+      <View style={styles.scale}>
+        <View style={[styles.scaleBar, { width: scale.px }]} />
+        <MapText tone="muted">{distance(scale.km)}</MapText>
+      </View>
+    </View>
+  );
+}
+
+function gridPath(origin, step, { width, height }) {
+  const lines = (start, length) =>
+    Array.from({ length: Math.ceil(length / step) + 2 }, (_, index) => ((start % step) + index * step).toFixed(1));
+  return [
+    ...lines(origin.x, width).map((x) => `M${x} 0V${height}`),
+    ...lines(origin.y, height).map((y) => `M0 ${y}H${width}`)
+  ].join("");
+}
+
+function MapText({ style, ...props }) {
+  return <Text size="small" numberOfLines={1} allowFontScaling={false} {...props} style={[styles.text, style]} />;
+}
+
+function Marker({ kind, label, x, y }) {
+  const [position] = useState(() => new Animated.ValueXY({ x, y }));
+  useEffect(() => {
+    if (kind !== "driver") return position.setValue({ x, y });
+    const glide = Animated.timing(position, { toValue: { x, y }, duration: GLIDE_MS, useNativeDriver: false });
+    glide.start();
+    return glide.stop;
+  }, [kind, position, x, y]);
+  return (
+    <Animated.View testID={`marker-${kind}`} style={[styles.marker, { transform: position.getTranslateTransform() }]}>
+      <MarkerBadge kind={kind} />
+      {Boolean(label) && <MapText bold>{label}</MapText>}
+    </Animated.View>
+  );
+}
+
+const dottedLine = { stroke: palette.accent, strokeWidth: 3, strokeLinecap: "round", strokeDasharray: [1, 8] };
+
+const styles = StyleSheet.create({
+  ground: { position: "absolute", inset: 0, backgroundColor: palette.map, pointerEvents: "none", userSelect: "none" },
+  text: { fontSize: 13, lineHeight: 20 },
+  placed: { position: "absolute" },
+  marker: {
+    position: "absolute",
+    left: -MARKER_WIDTH / 2,
+    top: -BADGE_SIZE / 2,
+    width: MARKER_WIDTH,
+    alignItems: "center"
+  },
+  scale: {
+    position: "absolute",
+    left: space.block,
+    bottom: space.close,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6
+  },
+  scaleBar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: palette.muted }
+});

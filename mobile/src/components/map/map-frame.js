@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { PanResponder, StyleSheet, View } from "react-native";
+import { corner, palette } from "@/design/tokens";
+import { DrawnMap } from "./drawn-map";
+import { panned } from "./projection";
+import { TileMap } from "./tile-map";
+
+/**
+ * Takes the height that is left over. The drawn map covers Google's until its tiles have loaded, so a missing key
+ * or failed tiles leave the markers on a plain ground. `viewFor(frame)` says what to show; `onMove` lets it be dragged.
+ */
+export function MapFrame({ viewFor, markers, line, places, onMove, style, children }) {
+  const [frame, setFrame] = useState(null);
+  const [hasTiles, setHasTiles] = useState(false);
+  const view = frame && viewFor(frame);
+  const content = { view, frame, markers, line };
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setFrame({ width: layout.width, height: layout.height });
+  return (
+    <View testID="map" onLayout={measure} style={[styles.frame, style]}>
+      {view && <TileMap {...content} onLoaded={() => setHasTiles(true)} onMove={onMove} />}
+      {view && !hasTiles && <DrawnMap {...content} places={places} />}
+      {view && !hasTiles && onMove && <DragArea onMove={onMove} />}
+      {children}
+    </View>
+  );
+}
+
+function DragArea({ onMove }) {
+  const [responder] = useState(() => {
+    let last;
+    return PanResponder.create({
+      onStartShouldSetPanResponder: () => true,
+      onPanResponderTerminationRequest: () => false,
+      onPanResponderGrant() {
+        last = { dx: 0, dy: 0 };
+      },
+      onPanResponderMove(event, { dx, dy }) {
+        const step = [dx - last.dx, dy - last.dy];
+        last = { dx, dy };
+        onMove((view) => panned(view, ...step));
+      }
+    });
+  });
+  return <View {...responder.panHandlers} style={styles.dragArea} />;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    minHeight: 150,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.map,
+    overflow: "hidden"
+  },
+  dragArea: { position: "absolute", inset: 0, touchAction: "none", cursor: "pointer" }
+});
