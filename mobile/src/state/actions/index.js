@@ -1,0 +1,7 @@
+import { documentActions } from "./document-actions";
+import { paymentActions } from "./payment-actions";
+import { profileActions } from "./profile-actions";
+import { rideActions } from "./ride-actions.mjs";
+
+/** Every kind of write that goes through the queue. docs/weak-networks.md describes the fields of a type. */
+export const actionTypes = { ...rideActions, ...paymentActions, ...documentActions, ...profileActions };

@@ -1,0 +1,42 @@
+import { AppState } from "react-native";
+import Toast from "react-native-toast-message";
+
+import { errorText, translate } from "@/locales";
+import { dayAndTime } from "@/locales/format";
+import { showNotification } from "@/services/local-notifications";
+import { refresh } from "./query-client";
+import { useSession } from "./session";
+
+const TOAST_MS = 5000;
+// Where a type's text may be: here, or beside the other texts of its subject.
+const TEXT_SCOPES = ["notices", "verification.notices", "payments.notices", "profile.notices", "operator.notices"];
+
+export const showMessage = (text) => Toast.show({ type: "info", text1: text, visibilityTime: TOAST_MS });
+
+export function showError(error) {
+  if (error?.code === "session_changed") return;
+  Toast.show({ type: "error", text1: errorText(error), visibilityTime: TOAST_MS });
+}
+
+/** A toast while the app is in front, and a notification on the phone while it is not. */
+export function announce(text) {
+  if (AppState.currentState === "background") showNotification(text);
+  showMessage(text);
+}
+
+function noticeText(type, payload) {
+  const keys = [payload.cancelCause && `${type}_${payload.cancelCause}`, type].filter(Boolean);
+  const [key, ...others] = [...keys.flatMap((name) => TEXT_SCOPES.map((scope) => `${scope}.${name}`)), "notices.other"];
+  const why = payload.code && errorText(payload);
+  const when = payload.pickupAt && dayAndTime(payload.pickupAt);
+  return translate(key, { ...payload, why, when, defaults: others.map((scope) => ({ scope })) });
+}
+
+export const refreshNoticed = () => refresh("/bookings", "/drivers/", "/operator/");
+
+/** Tells the user of something that happened, and brings what is on screen up to date with it. */
+export function notify(userId, type, payload = {}) {
+  if (userId !== useSession.getState().user?.id) return;
+  announce(noticeText(type, payload));
+  refreshNoticed();
+}
