@@ -1,5 +1,6 @@
 // Stand-ins for the native modules that jest-expo does not mock, or that would keep Jest from exiting.
 import "react-native-gesture-handler/jestSetup";
+import "./phone-mocks";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock")
