@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { PACE } from "./pace.mjs";
+
 const SAMPLES = 6;
 const SLOW_MS = 750;
 const POOR_SAMPLES_WHEN_WEAK = 3;
@@ -8,6 +10,8 @@ const POOR_SAMPLES_WHEN_WEAK = 3;
 export const useLinkQuality = create(() => ({ quality: "online", poor: [] }));
 
 export const linkQuality = () => useLinkQuality.getState().quality;
+
+export const currentPace = () => (linkQuality() === "online" ? PACE.good : PACE.weak);
 
 function note(isPoor, answered) {
   const poor = [...useLinkQuality.getState().poor, isPoor].slice(-SAMPLES);

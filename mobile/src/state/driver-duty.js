@@ -4,21 +4,20 @@ import { create } from "zustand";
 import { isUnderWay } from "@rules/booking-states.mjs";
 import { translate } from "@/locales";
 import { api } from "@/services/api";
-import { linkQuality } from "@/services/link-quality";
+import { currentPace } from "@/services/link-quality";
 import { allowNotifications } from "@/services/local-notifications";
 import { currentPosition } from "@/services/location";
+import { OFFER_POLL_MS, PACE } from "@/services/pace.mjs";
 import { trackPosition } from "@/services/position-tracker";
 import { useKnownBookings } from "./bookings";
 import { checkNotices } from "./notice-feed";
 import { announce } from "./notify";
-import { checkOffers, OFFER_POLL_MS, useOffer } from "./offers";
+import { checkOffers, useOffer } from "./offers";
 import { getRead, refresh, setRead } from "./query-client";
 import { flushQueue } from "./queue";
 import { useRead } from "./reads";
 import { useSession } from "./session";
 
-const POSITION_MS = 10_000;
-const WEAK_POSITION_MS = 30_000;
 // Readings never come exactly on time, and one that is a moment early must not wait a whole turn more.
 const EARLY_MS = 1000;
 const FRESH_POSITION_MS = 60_000;
@@ -59,8 +58,7 @@ function positionSender(path) {
   let sending = false;
   // Positions are never queued: one that cannot go now is replaced by the next.
   return async (position) => {
-    const everyMs = linkQuality() === "online" ? POSITION_MS : WEAK_POSITION_MS;
-    if (sending || Math.abs(Date.now() - sentAt) < everyMs - EARLY_MS) return;
+    if (sending || Math.abs(Date.now() - sentAt) < currentPace().position - EARLY_MS) return;
     sending = true;
     sentAt = Date.now();
     const answer = await api
@@ -110,7 +108,7 @@ export function useDriverDuty() {
     if (!mustGoOffline) return undefined;
     const goOffline = () => setOnline(false).catch(() => {});
     goOffline();
-    const timer = setInterval(goOffline, WEAK_POSITION_MS);
+    const timer = setInterval(goOffline, PACE.weak.position);
     return () => clearInterval(timer);
   }, [mustGoOffline]);
 

@@ -3,14 +3,13 @@ import { useQuery } from "@tanstack/react-query";
 import { instantOf, MINUTE } from "@rules/india-time.mjs";
 import { api } from "@/services/api";
 import { serverNow } from "@/services/clock";
+import { currentPace } from "@/services/link-quality";
 import { getKept, keepCopy } from "./kept";
 import { notify, refreshNoticed } from "./notify";
-import { pollMs, queryClient } from "./query-client";
+import { queryClient } from "./query-client";
 import { useSession } from "./session";
 
 const STILL_NEWS_MS = 30 * MINUTE;
-// A change to a polled booking fetches its notice at once, so this timer only catches the rest.
-const POLLS_APART = 6;
 
 async function readNotices() {
   const userId = useSession.getState().user.id;
@@ -29,8 +28,9 @@ async function readNotices() {
 
 const noticesQuery = { queryKey: ["/notifications"], queryFn: readNotices };
 
-export const checkNotices = () => queryClient.prefetchQuery({ ...noticesQuery, staleTime: POLLS_APART * pollMs() });
+export const checkNotices = () => queryClient.prefetchQuery({ ...noticesQuery, staleTime: currentPace().notices });
 
+// A change to a polled booking fetches its notice at once, so this slow timer only catches the rest.
 export function useNoticeFeed(isExpecting) {
-  useQuery({ ...noticesQuery, refetchInterval: () => isExpecting && POLLS_APART * pollMs(), notifyOnChangeProps: [] });
+  useQuery({ ...noticesQuery, refetchInterval: () => isExpecting && currentPace().notices, notifyOnChangeProps: [] });
 }

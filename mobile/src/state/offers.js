@@ -6,15 +6,14 @@ import { translate } from "@/locales";
 import { rupees, shortPlace } from "@/locales/format";
 import { api } from "@/services/api";
 import { buzz } from "@/services/buzz";
-import { showNotification } from "@/services/local-notifications";
+import { OFFER_POLL_MS } from "@/services/pace.mjs";
 import { storeBooking } from "./booking-cache";
+import { announce } from "./notify";
 import { queryClient, refresh, setRead } from "./query-client";
 import { useAtServerTime } from "./use-server-now";
 
-// An offer lasts 30 seconds, so even a weak network is asked this often.
-export const OFFER_POLL_MS = 5000;
-
 let announcedId = null;
+let isHomeInView = false;
 
 async function readOffers() {
   const offers = await api.get("/offers");
@@ -22,13 +21,19 @@ async function readOffers() {
   if (offer && offer.id !== announcedId) {
     announcedId = offer.id;
     buzz();
-    if (AppState.currentState === "background") {
-      showNotification(
-        translate("notices.offer", { fare: rupees(offer.fareEstimate), pickup: shortPlace(offer.pickup) })
-      );
+    if (AppState.currentState === "background" || !isHomeInView) {
+      announce(translate("notices.offer", { fare: rupees(offer.fareEstimate), pickup: shortPlace(offer.pickup) }));
     }
   }
   return offers;
+}
+
+/** A focus effect for the screen that shows offers: while it is in view, its card is announcement enough. */
+export function whileOffersInView() {
+  isHomeInView = true;
+  return () => {
+    isHomeInView = false;
+  };
 }
 
 const offersQuery = { queryKey: ["/offers"], queryFn: readOffers };

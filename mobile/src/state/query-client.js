@@ -1,10 +1,8 @@
 import { QueryClient } from "@tanstack/react-query";
 
-import { linkQuality } from "@/services/link-quality";
+import { currentPace } from "@/services/link-quality";
 import { getKept, keepCopy } from "./kept";
 
-const POLL_MS = 5000;
-const WEAK_POLL_MS = 15_000;
 const KEPT_READS = 50;
 
 // A query's key starts with its path. Failed reads are asked again when the server is back, not on a timer of their own.
@@ -14,7 +12,7 @@ export const queryClient = new QueryClient({
   }
 });
 
-export const pollMs = () => (linkQuality() === "online" ? POLL_MS : WEAK_POLL_MS);
+export const pollMs = () => currentPace().poll;
 
 export const getKeptRead = (name) => getKept(`read:${name}`);
 

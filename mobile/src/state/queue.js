@@ -22,6 +22,7 @@ const useUploads = create(() => ({}));
 
 let queue = null;
 let outcomes = [];
+let awaitedId = null;
 
 export const queueStorageOf = (userId) => storageFor(`queue.${userId}`);
 
@@ -47,8 +48,9 @@ function cacheSent(action, answer, createdId) {
 function announceRefusal(userId, action, refusal, handling) {
   if (action.type === "book") notify(userId, "booking_refused", refusal);
   else if (handling === "report") notify(userId, "work_reported");
-  else if (action.type === "start") refresh(`/bookings/${action.payload.bookingId}`);
-  else showError(refusal);
+  else if (action.type !== "start") showError(refusal);
+  // A code that was checked at once has its answer beside its field. After a wait the driver may be anywhere.
+  else if (action.id !== awaitedId) notify(userId, "start_refused");
   if (handling === "drop") refresh("/bookings", ...readsOf(action));
 }
 
@@ -104,7 +106,9 @@ export const reportAction = (id) => queue.report(id);
 
 /** What came of the first try: `{ answer }`, `{ refusal }`, or `{ waiting: true }` when the server did not say. */
 export async function outcomeOf(id) {
+  awaitedId = id;
   await flushQueue();
+  awaitedId = null;
   return outcomes.find((each) => each.id === id)?.outcome ?? { waiting: true };
 }
 

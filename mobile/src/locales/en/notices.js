@@ -18,18 +18,18 @@ export const notices = {
   booking_cancelled_rider_no_show: "The driver waited and could not find you, so the trip was cancelled.",
   booking_cancelled_driver_silent: "You were not online in time, so the job for %{when} goes to another driver.",
 
-  offer: "New ride from %{pickup} for %{fare}. Open the app to accept.",
+  offer: "New ride from %{pickup} for %{fare}. Accept it on Home.",
   job_assigned: "You have a new job for %{when}.",
   job_reminder: "You have a pickup: %{when}. Go online to keep the job.",
   strike: "That cancellation is a strike. You have %{strikes} in the last 7 days; 3 suspend you.",
   work_reported: "The trip had changed while you had no signal. Your work on it goes to the operator.",
-  location_lost: "You are offline because the app may not use your location.",
+  start_refused: "The start code was wrong. Open the trip and correct it.",
+  location_lost: "You are off duty because the app may not use your location.",
 
   overnight_unassigned: "Night pickups with no driver: %{count}. Open Bookings to assign them.",
   operator_driver_late: "A driver is late for %{when}. Open Bookings.",
   operator_at_risk: "The booking for %{when} still has no driver. Open Bookings.",
   driver_report: "A driver has sent a report. Open Bookings.",
-  sos: "SOS on a trip. Open Bookings now.",
 
   channel: "Trips and offers",
   onDutyTitle: "You are on duty",
