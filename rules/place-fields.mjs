@@ -11,8 +11,10 @@ export const isInIndia = (point) =>
 
 /** Decimal degrees as people write them ("26.587", "26,587", "२६.५८७", "26.587° N"), or NaN. */
 export function parseDegrees(text) {
-  const match = /^'?\+?(-?\d{1,3})(?:[.,](\d+))?\s*°?\s*[NE]?$/i.exec(toLatinDigits(text).trim());
-  return match ? Number(`${match[1]}.${match[2] ?? 0}`) : NaN;
+  const match = /^'?\+?(-?\d{1,3})(?:[.,](\d+))?(e[+-]\d+)?\s*°?\s*[NE]?$/i.exec(
+    toLatinDigits(text.normalize("NFKC")).trim()
+  );
+  return match ? Number(`${match[1]}.${match[2] ?? 0}${match[3] ?? ""}`) : NaN;
 }
 
 /** Whether a name has anything in it that search could find. */

@@ -58,6 +58,7 @@ const ALIKE = { v: "b", z: "j", q: "k", y: "i", ai: "e", ei: "e", au: "o" };
 export function keyOfSpelling(spelling) {
   return spelling
     .replace(/([^aeiou])h/g, "$1")
+    .replace(/(.[^aeiou])ah/g, "$1")
     .replace(/ai|ei|au|[vzqy]/g, (letters) => ALIKE[letters])
     .replace(/(.)a+/g, "$1")
     .replace(/([a-z])\1+/g, "$1");

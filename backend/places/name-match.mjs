@@ -4,7 +4,7 @@ import { keyOfSpelling } from "../../rules/place-names.mjs";
 // What one changed letter costs in each form of a name. A wrong consonant changes all three forms, a wrong vowel
 // two, and a missing "a" or "h" only the spelling.
 const SPELLING_COST = 0.15;
-const KEY_COST = 0.3;
+const KEY_COST = 0.2;
 const SKELETON_COST = 0.55;
 export const WRONG_CONSONANT_COST = SPELLING_COST + KEY_COST + SKELETON_COST;
 export const UNFINISHED_COST = 0.55;
@@ -29,11 +29,10 @@ export function costLimit({ spelling }) {
 }
 
 export function wholeNameCost(typed, name, skeletonChanges) {
-  return (
-    SPELLING_COST * distance(typed.spelling, name.spelling) +
-    KEY_COST * distance(typed.key, name.key) +
-    SKELETON_COST * skeletonChanges
-  );
+  const respelt = distance(typed.spelling, name.spelling);
+  // Cheap changes add up to another word: "qwerty" has the consonants of Kavaratti.
+  if (respelt > typed.spelling.length / 2) return Infinity;
+  return SPELLING_COST * respelt + KEY_COST * distance(typed.key, name.key) + SKELETON_COST * skeletonChanges;
 }
 
 /** The cost of the mistakes in `typed`, if it is only the beginning of `name`. */

@@ -3,7 +3,7 @@ export function namesOf({ name, nameHi, aliases = [] }) {
   return nameHi ? [name, nameHi, ...aliases] : [name, ...aliases];
 }
 
-const MARKET_WORD = /\b(mandi|market|baa?[zj]aa?r|haa?t)\b|मंडी|मण्डी|बाज़?ार|(^|\s)हाट($|\s)/i;
+const MARKET_WORD = /(\bmandi|market|baa?[zj]aa?r|\bhaa?t)\b|मंडी|मण्डी|बाज़?ार|(^|\s)हाट($|\s)/i;
 
 /** For a source that does not say what kind of place it lists. */
 export function kindFromName(name) {
@@ -16,7 +16,7 @@ export const SAME_PLACE_KM = 1;
 /** One line of text, without control characters or the invisible marks that pasting brings along. */
 export function cleanName(text) {
   return text
-    .normalize("NFC")
+    .normalize("NFKC")
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, "")
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();

@@ -13,8 +13,8 @@ const HEADERS = {
   district: "district, district name, ज़िला, जिला",
   state: "state, state name, राज्य",
   kind: "kind, type, प्रकार",
-  lat: "lat, latitude, अक्षांश",
-  lng: "lng, lon, long, longitude, देशांतर",
+  lat: "lat, latitude, latitude (°N), अक्षांश",
+  lng: "lng, lon, long, longitude, longitude (°E), देशांतर",
   pin: "pin, pin code, पिन, पिन कोड",
   population: "population, जनसंख्या, आबादी"
 };

@@ -38,7 +38,7 @@ function positionProblem(cells, { lat, lng }) {
 
 /** Digits with or without grouping, as in "1,25,000" or "332 001". */
 function digitsIn(cell = "") {
-  return toLatinDigits(cell)
+  return toLatinDigits(cell.normalize("NFKC"))
     .replace(/[.,]0{1,2}$/, "")
     .replace(/[\s,.'’]/g, "");
 }
@@ -54,7 +54,7 @@ export function placeOfRow({ cells, overflows }, defaultKind) {
     if (problem) return { problem };
     names[field] = isSearchable(name) ? name : null;
   }
-  const name = names.name ?? names.nameHi;
+  const name = cells.name ? names.name : names.nameHi;
   if (!name) {
     return { problem: cells.name ? `the name ${quote(cells.name)} has no Hindi or English letters` : "it has no name" };
   }

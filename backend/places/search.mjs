@@ -65,6 +65,8 @@ function offerByName({ indexes, ranking, standing }, words, { cost: baseCost = 0
   const typed = formsOf(words);
   const { skeleton } = typed;
   const limit = costLimit(typed);
+  // One or two consonants begin so many names that the vowels must fit too.
+  const isShort = skeleton.length < 3;
   // Spelling is compared only when the least that a match can cost still leaves it a chance.
   const hasChance = (term, leastCost) =>
     standing(term) - baseCost - leastCost > ranking.floor && (!isIn || isIn(term.place));
@@ -80,9 +82,9 @@ function offerByName({ indexes, ranking, standing }, words, { cost: baseCost = 0
   for (const index of indexes) {
     for (const term of index.beginningLike(skeleton)) {
       if (
+        hasChance(term, UNFINISHED_COST) &&
         term.spelling.length > typed.spelling.length &&
-        term.skeleton.startsWith(skeleton) &&
-        hasChance(term, UNFINISHED_COST)
+        (isShort ? term.key.startsWith(typed.key) : term.skeleton.startsWith(skeleton))
       ) {
         offer(term, 2 * beginningCost(typed, term), unfinishedCost(typed, term));
       }

@@ -21,6 +21,8 @@ const LATIN_NAME = /^[A-Z][a-z][A-Za-z -]*$/;
 
 export const keysOf = (place) => namesOf(place).map(phoneticKey);
 
+const shownKeys = ({ name, nameHi }) => keysOf({ name, nameHi });
+
 const nearestTo = (point, places) =>
   places.reduce((best, place) => (straightKm(point, place) < straightKm(point, best) ? place : best));
 
@@ -106,9 +108,10 @@ export function buildTowns(sources, areas) {
     if (!town) throw new Error(`The sources have no ${names.name} in ${row.state}.`);
     Object.assign(town, rename(town, names));
   }
+  for (const { name, nameHi, district } of towns) if (name === district.name) district.nameHi ??= nameHi;
   // Bhadohi names a district whose seat is Gyanpur, but also a town there, and the town is what people mean.
-  const taken = new Set(towns.map((town) => `${town.district.name}/${phoneticKey(town.name)}`));
-  const isFree = (town, key) => key === phoneticKey(town.name) || !taken.has(`${town.district.name}/${key}`);
+  const taken = new Set(towns.flatMap((town) => shownKeys(town).map((key) => `${town.district.name}/${key}`)));
+  const isFree = (town, key) => shownKeys(town).includes(key) || !taken.has(`${town.district.name}/${key}`);
   return towns.map((town) => ({
     ...town,
     aliases: town.aliases.filter((alias) => isFree(town, phoneticKey(alias))),

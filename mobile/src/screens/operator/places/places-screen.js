@@ -1,0 +1,86 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
+import { useState } from "react";
+import { TEXT_LIMITS } from "@rules/text-limits.mjs";
+import { Button } from "@/components/button";
+import { Field } from "@/components/field";
+import { useHardwareBack } from "@/components/hardware-back";
+import { List } from "@/components/list";
+import { Placeholder } from "@/components/placeholder";
+import { Screen, useIsWide } from "@/components/screen";
+import { Heading } from "@/components/text";
+import { Tile } from "@/components/tile";
+import { useText } from "@/locales";
+import { placeName, placeRegion } from "@/locales/format";
+import { useOperatorPlaces } from "@/state/operator-places";
+import { PlaceFields, SavePlace } from "./place-form";
+import { usePlaceDraft } from "./use-place-draft";
+
+export function PlacesScreen() {
+  const t = useText();
+  const isWide = useIsWide();
+  const [typed, setTyped] = useState("");
+  const q = typed.trim();
+  const places = useOperatorPlaces(q);
+  const draft = usePlaceDraft();
+  const formTitle = t(draft.place?.id ? "places.correct" : "places.add");
+  const closeForm = draft.place && (() => draft.open(null));
+  useHardwareBack(closeForm);
+
+  if (draft.place && !isWide) {
+    return (
+      <Screen title={formTitle} back={closeForm} footer={<SavePlace draft={draft} />}>
+        <PlaceFields draft={draft} />
+      </Screen>
+    );
+  }
+
+  const detail = draft.place ? (
+    <>
+      <Heading>{formTitle}</Heading>
+      <PlaceFields draft={draft} />
+      <SavePlace draft={draft} />
+    </>
+  ) : (
+    <Placeholder icon={MapPin} title={t("places.choose.title")} message={t("places.choose.message")} />
+  );
+  const empty = q
+    ? { icon: Search, title: t("places.notFound.title"), message: t("places.notFound.message") }
+    : { icon: MapPin, title: t("places.none.title"), message: t("places.none.message") };
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      back={closeForm || true}
+      title={t("places.title")}
+      subtitle={t("places.subtitle")}
+      detail={detail}
+      footer={<Button icon={Plus} label={t("places.add")} onPress={() => draft.open({})} />}
+    >
+      <Field
+        icon={Search}
+        label={t("places.search")}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={TEXT_LIMITS.search}
+        autoCorrect={false}
+      />
+      <List
+        query={places}
+        header={!q && places.items.length > 0 && <Heading>{t("places.ownHeading")}</Heading>}
+        empty={empty}
+        renderItem={(place) => (
+          <Tile
+            icon={MapPin}
+            tone={place.source === "operator" ? "accent" : "violet"}
+            title={placeName(place)}
+            subtitle={`${t(`places.kinds.${place.kind}`)} · ${placeRegion(place)}`}
+            onPress={() => draft.open(place)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
