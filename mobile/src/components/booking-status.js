@@ -1,7 +1,7 @@
 import { useText } from "@/locales";
 import { Pill } from "./pill";
 
-const TONES = {
+export const STATUS_TONES = {
   waiting: "caution",
   unconfirmed: "caution",
   refused: "danger",
@@ -13,5 +13,5 @@ const TONES = {
 
 export function BookingStatus({ booking: { status } }) {
   const t = useText();
-  return <Pill label={t(`common.status.${status}`)} tone={TONES[status]} />;
+  return <Pill label={t(`common.status.${status}`)} tone={STATUS_TONES[status]} />;
 }

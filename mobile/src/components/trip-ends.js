@@ -1,7 +1,8 @@
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import MapPin from "lucide-react-native/icons/map-pin";
+import { StyleSheet } from "react-native";
 import { space } from "@/design/tokens";
-import { useText } from "@/locales";
+import { placeDetail, shortPlace } from "@/locales/format";
 import { Icon } from "./icon";
 import { Column, Row } from "./layout";
 import { Text } from "./text";
@@ -21,20 +22,20 @@ export function TripEnds({ pickup, drop, pickupNote, dropNote, brief }) {
   );
 }
 
-/** A place's text leads with its name; the district or landmark after the first comma is set smaller. */
 export function TripEnd({ end, place, note, brief }) {
-  const t = useText();
-  const [name, ...rest] = (place?.text || t("common.placeRemoved")).split(", ");
-  const detail = [rest.join(", "), note].filter(Boolean).join(" · ");
+  const detail = [placeDetail(place), note].filter(Boolean).join(" · ");
   return (
     <Row gap={space.block}>
       <Icon {...END_LOOKS[end]} />
-      <Column grow>
-        <Text bold numberOfLines={brief ? 1 : undefined}>
-          {name}
-          {Boolean(detail) && <Text size="small" tone="muted" style={{ top: 0 }}>{`  ${detail}`}</Text>}
-        </Text>
-      </Column>
+      <Text bold numberOfLines={brief ? 1 : undefined} style={styles.name}>
+        {shortPlace(place)}
+        {Boolean(detail) && <Text size="small" tone="muted" style={styles.detail}>{`  ${detail}`}</Text>}
+      </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  detail: { top: 0 }
+});

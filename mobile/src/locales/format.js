@@ -89,11 +89,15 @@ export const placeName = (place) => inLanguage(place, "name");
 
 export const placeDistrict = (place) => inLanguage(place, "district");
 
-/** District, state. */
-export const placeRegion = (place) => [placeDistrict(place), inLanguage(place, "state")].filter(Boolean).join(", ");
+/** Block, district, state. */
+export const placeRegion = (place) =>
+  [place.block, placeDistrict(place), inLanguage(place, "state")].filter(Boolean).join(", ");
 
 /** The first words of a booking's pickup or drop, without its district. */
 export const shortPlace = (place) => (place?.text || translate("common.placeRemoved")).split(", ")[0];
+
+/** What follows them: the district, or the place that a landmark is near. */
+export const placeDetail = (place) => (place?.text ?? "").split(", ").slice(1).join(", ");
 
 /** UP41AT2046 as it is painted: UP 41 AT 2046. */
 export const numberPlate = (regNo) => regNo.match(/\d+|\D+/g).join(" ");

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { shortPlace } from "@/locales/format";
-import { useNearbyPlaces } from "@/state/places";
+import { usePlacesAround } from "@/state/places-around";
 import { MapFrame } from "./map-frame";
 import { fitted } from "./projection";
 
@@ -13,7 +13,7 @@ export function TripMap({ pickup, drop, driver, style, children }) {
     .map(([kind, { lat, lng, text }]) => ({ kind, lat, lng, label: text && shortPlace({ text }) }));
   const [from, to] = isPosition(driver) ? [driver, drop ?? pickup] : [pickup, drop];
   const line = isPosition(from) && isPosition(to) ? [from, to] : undefined;
-  const places = useNearbyPlaces(markers[0]);
+  const places = usePlacesAround(markers[0]);
 
   // The view keeps the place where the car was first seen, so that it is seen to travel and the map holds still.
   const [carStart, setCarStart] = useState(null);

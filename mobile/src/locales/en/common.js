@@ -1,5 +1,6 @@
 export const common = {
   appName: "Gaon Taxi",
+  languages: { hi: "हिन्दी", en: "English" },
   back: "Back",
   goBack: "Go back",
   close: "Close",
@@ -8,6 +9,8 @@ export const common = {
   next: "Continue",
   call: "Call",
   tryAgain: "Try again",
+  date: "Date",
+  timeOfDay: "Time",
   loading: "Loading",
   couldNotLoad: "Couldn't load this",
   showMore: "Show more",

@@ -1,5 +1,6 @@
 export const common = {
   appName: "गाँव टैक्सी",
+  languages: { hi: "हिन्दी", en: "English" },
   back: "पीछे",
   goBack: "वापस जाएँ",
   close: "बंद करें",
@@ -8,6 +9,8 @@ export const common = {
   next: "आगे बढ़ें",
   call: "कॉल करें",
   tryAgain: "फिर कोशिश करें",
+  date: "तारीख",
+  timeOfDay: "समय",
   loading: "खुल रहा है",
   couldNotLoad: "यह खुल नहीं पाया",
   showMore: "और दिखाएँ",
