@@ -1,0 +1,1 @@
+export { StatusScreen as default } from "@/screens/driver/verification/status-screen";

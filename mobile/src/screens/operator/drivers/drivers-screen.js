@@ -1,0 +1,98 @@
+import { router } from "expo-router";
+import Inbox from "lucide-react-native/icons/inbox";
+import Search from "lucide-react-native/icons/search";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { MINUTE } from "@rules/india-time.mjs";
+import { TEXT_LIMITS } from "@rules/text-limits.mjs";
+import { Field } from "@/components/field";
+import { List } from "@/components/list";
+import { Chips } from "@/components/pill";
+import { Placeholder } from "@/components/placeholder";
+import { Screen, useIsWide } from "@/components/screen";
+import { Tile } from "@/components/tile";
+import { palette, space } from "@/design/tokens";
+import { useText } from "@/locales";
+import { fieldText } from "@/screens/papers/paper-texts";
+import { useDriverList, useWaitingDriverCount } from "@/state/driver-queue";
+import { useServerNow } from "@/state/use-server-now";
+import { Portrait, StatusLine } from "./driver-summary";
+import { ReviewPane } from "./review-screen";
+
+const FILTERS = ["waiting", "approved", "rejected", "suspended"];
+
+export function DriversScreen() {
+  const t = useText();
+  const isWide = useIsWide();
+  const now = useServerNow(MINUTE);
+  const [status, setStatus] = useState("waiting");
+  const [typed, setTyped] = useState("");
+  const [openId, setOpenId] = useState(null);
+  const q = typed.trim();
+  const drivers = useDriverList({ status, q });
+  const waiting = useWaitingDriverCount();
+  const open = (id) => (isWide ? setOpenId(id) : router.push(`/operator/driver/${id}`));
+  const placeholder = (icon, name) => ({
+    icon,
+    title: t(`verification.queue.${name}.title`),
+    message: t(`verification.queue.${name}.message`)
+  });
+
+  return (
+    <Screen
+      brand
+      wide
+      scroll={false}
+      title={t("common.tabs.drivers")}
+      subtitle={waiting !== undefined && t("verification.queue.waiting", { count: waiting })}
+      detail={
+        openId ? <ReviewPane key={openId} id={openId} /> : <Placeholder {...placeholder(ShieldCheck, "choose")} />
+      }
+    >
+      <Field
+        hideLabel
+        icon={Search}
+        label={t("verification.queue.search")}
+        placeholder={t("verification.queue.search")}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={TEXT_LIMITS.search}
+        autoCorrect={false}
+      />
+      {!q && (
+        <Chips
+          label={t("verification.queue.filter")}
+          value={status}
+          onChange={setStatus}
+          options={FILTERS.map((value) => ({
+            value,
+            label: t(`verification.status.${value}`),
+            count: value === "waiting" && waiting
+          }))}
+        />
+      )}
+      <List
+        query={drivers}
+        keyOf={(driver) => driver.userId}
+        empty={q ? placeholder(Search, "notFound") : placeholder(Inbox, status === "waiting" ? "clear" : "none")}
+        renderItem={(driver) => (
+          <Tile
+            left={<Portrait driver={driver} />}
+            title={driver.name}
+            subtitle={`${fieldText(driver, "vehicle.vehicleClass")} · ${fieldText(driver, "vehicle.regNo")}`}
+            onPress={() => open(driver.userId)}
+            style={[styles.row, isWide && driver.userId === openId && styles.open]}
+          >
+            <StatusLine driver={driver} now={now} />
+          </Tile>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.block },
+  open: { borderColor: palette.accent }
+});

@@ -1,0 +1,113 @@
+import { useLocalSearchParams } from "expo-router";
+import Phone from "lucide-react-native/icons/phone";
+import { changedItems, concernsOf, PAPER_ITEMS } from "@rules/driver-papers.mjs";
+import { MINUTE } from "@rules/india-time.mjs";
+import { formatPhone } from "@rules/phone.mjs";
+import { IconButton } from "@/components/button";
+import { Card } from "@/components/card";
+import { Row } from "@/components/layout";
+import { Notice } from "@/components/notice";
+import { Awaiting } from "@/components/placeholder";
+import { goBack, Screen } from "@/components/screen";
+import { Text } from "@/components/text";
+import { useText } from "@/locales";
+import { isGiven, itemNames, reasonText, SECTIONS } from "@/screens/papers/paper-texts";
+import { dial } from "@/services/links";
+import { latestPapers } from "@/state/application-form";
+import { useDriverUnderReview } from "@/state/driver-queue";
+import { useServerNow } from "@/state/use-server-now";
+import { ReviewButtons, SuspensionButton } from "./decision-buttons";
+import { DriverHistory } from "./driver-history";
+import { Portrait, StatusLine } from "./driver-summary";
+import { ConcernPill, ReviewSection } from "./review-section";
+
+function useReview(id) {
+  const query = useDriverUnderReview(id);
+  const now = useServerNow(MINUTE);
+  const driver = query.data;
+  const concerns = driver && concernsOf(latestPapers(driver), now);
+  return { query, driver, now, concerns, isWaiting: driver?.review === "waiting" };
+}
+
+/** The review on a phone: a screen of its own, with the decision always in reach. */
+export function ReviewScreen() {
+  const t = useText();
+  const review = useReview(useLocalSearchParams().id);
+  const footer = review.isWaiting && <ReviewButtons {...review} onDecided={goBack} />;
+  return (
+    <Screen back title={t("verification.review.title")} footer={footer}>
+      {review.driver ? <Review {...review} /> : <Awaiting query={review.query} />}
+    </Screen>
+  );
+}
+
+/** The review beside the list, on a laptop. */
+export function ReviewPane({ id }) {
+  const review = useReview(id);
+  if (!review.driver) return <Awaiting query={review.query} />;
+  return <Review {...review}>{review.isWaiting && <ReviewButtons {...review} />}</Review>;
+}
+
+const isAbout = ({ photoField, fields }, { item }) =>
+  PAPER_ITEMS[item].some((field) => field === photoField || fields.includes(field));
+
+function Review({ driver, now, concerns, isWaiting, children }) {
+  const t = useText();
+  const papers = latestPapers(driver);
+  const earlier = driver.review === "approved" ? undefined : driver.earlier;
+  const changed = earlier && changedItems(earlier, papers);
+  const missing = concerns.filter(({ kind }) => kind === "missing").map(({ item }) => item);
+  const warnings = concerns.filter(({ kind }) => kind !== "missing" && kind !== "no_expiry");
+  const { tripCount, ratingAvg = "–", strikes } = driver;
+  return (
+    <>
+      <Card
+        left={<Portrait driver={papers} />}
+        title={papers.name}
+        subtitle={formatPhone(driver.phone)}
+        right={<IconButton icon={Phone} label={t("common.call")} onPress={() => dial(driver.phone)} />}
+      >
+        <StatusLine driver={driver} now={now} />
+        {(tripCount > 0 || strikes > 0) && (
+          <Text size="small" tone="secondary">
+            {t("verification.review.record", { tripCount, ratingAvg, strikes })}
+          </Text>
+        )}
+        {warnings.length > 0 && (
+          <Row wrap>
+            {warnings.map((concern) => (
+              <ConcernPill key={concern.item + concern.kind} {...concern} />
+            ))}
+          </Row>
+        )}
+        {missing.length > 0 && (
+          <Text size="small" tone="caution">
+            {t("verification.review.missing", { items: itemNames(missing) })}
+          </Text>
+        )}
+        {isWaiting && changed && (
+          <Text size="small" tone="violet">
+            {changed.length > 0
+              ? t("verification.history.items.submitted", { items: itemNames(changed) })
+              : t("verification.review.unchanged")}
+          </Text>
+        )}
+        {[driver.suspendReason, driver.rejectReason].filter(Boolean).map((reason, at) => (
+          <Notice key={at} tone="danger" message={reasonText(reason)} />
+        ))}
+      </Card>
+      {SECTIONS.filter((section) => isGiven(papers, section) || isGiven(earlier, section)).map((section) => (
+        <ReviewSection
+          key={section.name}
+          section={section}
+          papers={papers}
+          earlier={earlier}
+          concerns={concerns.filter((concern) => concern.kind !== "missing" && isAbout(section, concern))}
+        />
+      ))}
+      {children}
+      <DriverHistory id={driver.userId} />
+      <SuspensionButton driver={driver} />
+    </>
+  );
+}
