@@ -100,4 +100,4 @@ export const shortPlace = (place) => (place?.text || translate("common.placeRemo
 export const placeDetail = (place) => (place?.text ?? "").split(", ").slice(1).join(", ");
 
 /** UP41AT2046 as it is painted: UP 41 AT 2046. */
-export const numberPlate = (regNo) => regNo.match(/\d+|\D+/g).join(" ");
+export { formatRegNo as numberPlate } from "@rules/driver-papers.mjs";

@@ -5,16 +5,15 @@ import User from "lucide-react-native/icons/user";
 import Wallet from "lucide-react-native/icons/wallet";
 import { RoleTabs } from "@/components/role-tabs";
 import { useText } from "@/locales";
+import { useWaitingDriverCount } from "@/state/driver-queue";
 import { useRead } from "@/state/reads";
 
 const COUNT_POLL_MS = 15_000;
 
-const useTotal = (path, params) => useRead(path, { params, poll: COUNT_POLL_MS }).data?.total;
-
 export default function OperatorTabs() {
   const t = useText();
-  const pending = useTotal("/operator/drivers", { status: "pending" });
-  const unassigned = useTotal("/operator/bookings", { view: "unassigned" });
+  const pending = useWaitingDriverCount();
+  const unassigned = useRead("/operator/bookings", { params: { view: "unassigned" }, poll: COUNT_POLL_MS }).data?.total;
   return (
     <RoleTabs
       tabs={[

@@ -1,4 +1,4 @@
-import { agreeToLocation } from "@/screens/profile/location-notice";
+import { agreeToLocation } from "@/components/location-notice";
 import { findHere } from "@/state/here";
 import { useWrite } from "@/state/reads";
 

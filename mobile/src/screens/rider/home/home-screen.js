@@ -6,6 +6,7 @@ import { Card } from "@/components/card";
 import { Icon } from "@/components/icon";
 import { Screen } from "@/components/screen";
 import { useText } from "@/locales";
+import { UnpaidBanner } from "@/screens/payments/unpaid-banner";
 import { useBookings, useLiveBooking } from "@/state/bookings";
 import { useFares } from "@/state/reads";
 import { useUser } from "@/state/user";
@@ -39,6 +40,7 @@ export function HomeScreen() {
       subtitle={t("rider.home.prompt")}
     >
       {next && <NextTrip booking={next} />}
+      <UnpaidBanner />
       <PickupMap />
       <Card
         icon={Search}

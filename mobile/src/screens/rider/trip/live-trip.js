@@ -9,6 +9,8 @@ import { Screen } from "@/components/screen";
 import { corner, palette } from "@/design/tokens";
 import { useText } from "@/locales";
 import { clockTime, duration, timeAgo } from "@/locales/format";
+import { FareApproval } from "@/screens/payments/fare-approval";
+import { TripCharges } from "@/screens/payments/trip-charges";
 import { SosButton } from "@/screens/safety/sos-button";
 import { useBookingChange } from "@/state/booking-changes";
 import { useAtServerTime, useServerNow } from "@/state/use-server-now";
@@ -43,6 +45,7 @@ export function LiveTrip({ booking }) {
       right={<SosButton booking={booking} />}
       footer={<CancelOrCall booking={booking} />}
     >
+      <FareApproval booking={booking} />
       <DriverLate booking={booking} />
       <TripMap pickup={pickup} drop={isRiding ? drop : undefined} driver={driver} style={styles.map}>
         <View style={styles.age}>
@@ -51,6 +54,7 @@ export function LiveTrip({ booking }) {
       </TripMap>
       <DriverCard booking={booking} />
       {!isRiding && <StartCode booking={booking} />}
+      <TripCharges booking={booking} />
       <TripSummary booking={booking} />
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { TripEndScreen as default } from "@/screens/rider/place-screen";

@@ -1,0 +1,1 @@
+export { WhereToScreen as default } from "@/screens/rider/place-screen";
