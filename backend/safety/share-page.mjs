@@ -1,0 +1,92 @@
+// The page behind a shared link. It must open on any phone over any signal: no scripts, no fonts, one request.
+import escapeHtml from "escape-html";
+import { isFinished } from "../../rules/booking-states.mjs";
+import { instantOf, MINUTE } from "../../rules/india-time.mjs";
+
+const REFRESH_SEC = 15;
+
+export const PAGE_HEADERS = {
+  "content-type": "text/html; charset=utf-8",
+  "content-security-policy": "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'",
+  "cache-control": "no-store",
+  "referrer-policy": "no-referrer",
+  "x-robots-tag": "noindex"
+};
+
+const STATUSES = {
+  requested: ["ड्राइवर अभी तय नहीं है", "No driver yet"],
+  searching: ["ड्राइवर खोज रहे हैं", "Finding a driver"],
+  assigned: ["ड्राइवर लेने आएँगे", "The driver is coming"],
+  arrived: ["ड्राइवर पहुँच गए", "The driver has arrived"],
+  in_progress: ["यात्रा चल रही है", "The trip is under way"],
+  completed: ["यात्रा पूरी हुई", "The trip has ended"],
+  cancelled: ["यात्रा रद्द हुई", "The trip was cancelled"],
+  no_driver: ["ड्राइवर नहीं मिला", "No driver was found"]
+};
+
+const STYLE = `body{margin:0 auto;max-width:440px;padding:16px;background:#070B14;color:#F6F8FF;font:16px/1.5 system-ui,sans-serif}
+main{display:grid;gap:12px;overflow-wrap:anywhere}h1{margin:0;font-size:24px}p,dl,dd{margin:0}dd{font-weight:700}
+small{display:block;font-size:14px;font-weight:400}dt,h1 small,p{color:#C8D1EA}dt{font-size:14px}dd+dt{margin-top:8px}
+section{padding:16px;border:1px solid #2A3556;border-radius:18px;background:#131B30}svg{display:block;width:100%}
+a{display:block;padding:8px;border-radius:12px;background:#3558DC;color:#fff;font-weight:700;text-align:center;text-decoration:none}
+a.help{border:1px solid #FF6B8A;background:none;color:#FF6B8A}`;
+
+const inBoth = ([hindi, english]) => `${hindi}<small lang="en">${english}</small>`;
+
+const fact = ([hindi, english], value) =>
+  value ? `<dt>${hindi} · <span lang="en">${english}</span></dt><dd>${escapeHtml(value)}</dd>` : "";
+
+const page = (heading, body, { refreshes } = {}) => `<!doctype html><html lang="hi"><meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
+${refreshes ? `<meta http-equiv="refresh" content="${REFRESH_SEC}">` : ""}
+<title>गाँव टैक्सी · Gaon Taxi</title><style>${STYLE}</style><main><h1>${inBoth(heading)}</h1>${body}</main></html>`;
+
+/** The pickup, the drop and the car to scale, north up. */
+function sketch(pickup, drop, car) {
+  const [width, height, margin] = [300, 150, 16];
+  const eastward = Math.cos((car.lat * Math.PI) / 180);
+  const xs = [pickup, drop, car].map(({ lng }) => lng * eastward);
+  const ys = [pickup, drop, car].map(({ lat }) => -lat);
+  const spanOf = (values) => Math.max(...values) - Math.min(...values);
+  const scale = Math.min((width - 2 * margin) / spanOf(xs), (height - 2 * margin) / spanOf(ys));
+  const placed = (values, size) =>
+    values.map((value) => Math.round((size - spanOf(values) * scale) / 2 + (value - Math.min(...values)) * scale));
+  const [x, y] = [placed(xs, width), placed(ys, height)];
+  return `<svg viewBox="0 0 ${width} ${height}" aria-hidden="true">
+<path d="M${x[0]} ${y[0]}L${x[1]} ${y[1]}" stroke="#8C99BA" stroke-width="2" stroke-dasharray="3 5"/>
+<circle cx="${x[0]}" cy="${y[0]}" r="6" fill="#33E7A8"/><circle cx="${x[1]}" cy="${y[1]}" r="6" fill="#00E5FF"/>
+<text x="${x[2]}" y="${y[2] + 7}" font-size="22" text-anchor="middle">🚕</text></svg>`;
+}
+
+function whereabouts({ pickup, drop, driver }, now) {
+  if (driver?.lat === undefined) return "";
+  const minutes = Math.floor((now - instantOf(driver.lastSeenAt)) / MINUTE);
+  const seen =
+    minutes < 1
+      ? ["गाड़ी अभी यहाँ है", "The car is here now"]
+      : [`गाड़ी ${minutes} मिनट पहले यहाँ थी`, `The car was here ${minutes} min ago`];
+  const mapUrl = `https://maps.google.com/?q=${driver.lat.toFixed(5)},${driver.lng.toFixed(5)}`;
+  return `<section><p>${inBoth(seen)}</p>${sketch(pickup, drop, driver)}</section>
+<a href="${mapUrl}">${inBoth(["गाड़ी को नक्शे पर देखें", "See the car on a map"])}</a>`;
+}
+
+/** Shows only what is named here: never a phone number, the rider's name, the note or the start code. */
+export function tripPage(booking, now) {
+  const facts = [
+    fact(["गाड़ी", "Vehicle"], booking.driver?.regNo),
+    fact(["ड्राइवर", "Driver"], booking.driver?.name),
+    fact(["कहाँ से", "From"], booking.pickup.text),
+    fact(["कहाँ तक", "To"], booking.drop.text)
+  ];
+  const body = `<section><dl>${facts.join("")}</dl></section>${whereabouts(booking, now)}
+<a class="help" href="tel:112">${inBoth(["मदद के लिए 112 पर कॉल करें", "Call 112 for help"])}</a>`;
+  return page(STATUSES[booking.status], body, { refreshes: !isFinished(booking) });
+}
+
+export const ENDED_PAGE = page(
+  ["यह लिंक अब काम नहीं करता", "This link no longer works"],
+  `<p>${inBoth([
+    "यात्रा के कुछ देर बाद लिंक बंद हो जाता है। जिन्होंने इसे भेजा, उन्हें फ़ोन करें।",
+    "A link stops soon after its trip. Call the person who sent it."
+  ])}</p>`
+);

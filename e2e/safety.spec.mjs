@@ -1,0 +1,44 @@
+import { button, expect, heading, option, see, snap, test } from "./support/fixtures.mjs";
+
+/** Stands in for the phone's share sheet and dialler. */
+const withPhoneParts = (page) =>
+  page.addInitScript(() => {
+    navigator.share = async ({ text }) => void (window.sharedText = text);
+    navigation.addEventListener("navigate", (event) => {
+      if (!event.destination.url.startsWith("tel:")) return;
+      window.dialled = event.destination.url;
+      event.preventDefault();
+    });
+  });
+
+test("SOS dials 112, alerts the operator, and shares a link that follows the car", async ({ world, open }) => {
+  const { rider, booking } = await world.trip("in_progress");
+  const page = await open(rider, { path: `/rider/trip/${booking.id}`, before: withPhoneParts });
+  await button(page, "SOS").click();
+  await snap(page, "sos-question");
+  await button(page, "Call 112").click();
+  await expect.poll(() => page.evaluate(() => window.dialled)).toBe("tel:112");
+  await see(page, "Our office has been alerted.");
+  await see(page, "Follow the car");
+  await snap(page, "sos-share");
+  await button(page, "Share the trip").click();
+
+  const shared = await page.evaluate(() => window.sharedText);
+  expect(shared).toMatch(/^I need help.*Test Driver, vehicle UP 41 AT \d{4}.*q=26\.60000,81\.36000/s);
+  const family = await open(null);
+  await family.goto(shared.split(" ").at(-1));
+  await expect(heading(family, /The trip is under way/)).toBeVisible();
+  await see(family, booking.driver.regNo);
+  await snap(family, "shared-page");
+
+  const desk = await open(await world.operator(), { path: "/operator/bookings", language: "en" });
+  await option(desk, "Live 1").click();
+  await expect(button(desk, /On the way.*SOS/)).toBeVisible();
+  await snap(desk, "operator-live");
+  await button(desk, "Open the SOS from Haidargarh").click();
+  await see(desk, "SOS pressed");
+  await snap(desk, "operator-sos");
+  await button(desk, "Mark as dealt with").click();
+  await expect(button(desk, "Mark as dealt with")).toBeHidden();
+  expect((await (await world.operator()).get("/operator/bookings?view=flagged")).total).toBe(0);
+});

@@ -1,0 +1,1 @@
+export { FaresScreen as default } from "@/screens/operator/fares/fares-screen";

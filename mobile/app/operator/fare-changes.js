@@ -1,0 +1,1 @@
+export { FareChangesScreen as default } from "@/screens/operator/fares/fare-changes-screen";

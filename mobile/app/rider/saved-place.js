@@ -1,0 +1,1 @@
+export { SetPlaceScreen as default } from "@/screens/profile/set-place-screen";

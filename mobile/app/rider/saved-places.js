@@ -1,0 +1,1 @@
+export { SavedPlacesScreen as default } from "@/screens/profile/saved-places-screen";

@@ -1,0 +1,106 @@
+import Phone from "lucide-react-native/icons/phone";
+import Search from "lucide-react-native/icons/search";
+import { useState } from "react";
+import { TEXT_LIMITS } from "@rules/text-limits.mjs";
+import { Button } from "@/components/button";
+import { Field } from "@/components/field";
+import { Row } from "@/components/layout";
+import { Notice } from "@/components/notice";
+import { Pill } from "@/components/pill";
+import { Awaiting } from "@/components/placeholder";
+import { Heading, Text } from "@/components/text";
+import { Tile } from "@/components/tile";
+import { space } from "@/design/tokens";
+import { translate, useText } from "@/locales";
+import { distance, numberPlate, timeAgo } from "@/locales/format";
+import { dial } from "@/services/links";
+import { useCandidates } from "@/state/operator-bookings";
+
+const SHOWN_AT_FIRST = 5;
+
+/** Drivers who can take a booking, nearest first, and then why others cannot. */
+export function DriverChoices({ bookingId, busy, onChoose }) {
+  const t = useText();
+  const [typed, setTyped] = useState("");
+  const [showsAll, setShowsAll] = useState(false);
+  const query = useCandidates(bookingId, typed.trim());
+  const drivers = query.data?.items;
+  const shown = showsAll ? drivers : drivers?.slice(0, SHOWN_AT_FIRST);
+  const unsuitable = shown?.filter(({ problem }) => problem);
+
+  return (
+    <>
+      <Heading>{t("operator.drivers.title")}</Heading>
+      <Field
+        hideLabel
+        icon={Search}
+        label={t("operator.drivers.search")}
+        placeholder={t("operator.drivers.search")}
+        value={typed}
+        onChangeText={setTyped}
+        maxLength={TEXT_LIMITS.search}
+        autoCorrect={false}
+      />
+      {!drivers && <Awaiting query={query} />}
+      {drivers?.every(({ problem }) => problem) && (
+        <Notice tone="caution" message={typed.trim() ? t("operator.drivers.noMatch") : t("operator.drivers.none")} />
+      )}
+      {shown
+        ?.filter(({ problem }) => !problem)
+        .map((driver) => (
+          <Suitable key={driver.userId} driver={driver} busy={busy} onChoose={() => onChoose(driver)} />
+        ))}
+      {unsuitable?.length > 0 && <Heading tone="secondary">{t("operator.drivers.unsuitable")}</Heading>}
+      {unsuitable?.map((driver) => (
+        <Tile key={driver.userId} title={driver.name} subtitle={vehicleOf(driver)}>
+          <Text size="small" tone="caution">
+            {t(`operator.drivers.problems.${driver.problem}`)}
+          </Text>
+        </Tile>
+      ))}
+      {shown?.length < drivers?.length && (
+        <Button kind="quiet" label={t("common.showMore")} onPress={() => setShowsAll(true)} />
+      )}
+    </>
+  );
+}
+
+const vehicleOf = ({ vehicleClass, seats, regNo }) =>
+  [translate(`common.vehicle.${vehicleClass}`), translate("common.seats", { count: seats }), numberPlate(regNo)].join(
+    " · "
+  );
+
+function Suitable({ driver, busy, onChoose }) {
+  const t = useText();
+  const { name, online, ratingAvg, distanceKm, lastSeenAt } = driver;
+  const whereabouts = lastSeenAt
+    ? t("operator.drivers.away", { distance: distance(distanceKm), ago: timeAgo(lastSeenAt) })
+    : t("operator.drivers.neverSeen");
+  const duty = online
+    ? { tone: "good", label: t("operator.drivers.online") }
+    : { tone: "secondary", label: t("operator.drivers.offline") };
+  return (
+    <Tile
+      title={ratingAvg ? `${name}  ★ ${ratingAvg.toFixed(1)}` : name}
+      subtitle={`${numberPlate(driver.regNo)}\n${whereabouts}`}
+      right={<Pill {...duty} />}
+      style={{ paddingVertical: space.block }}
+    >
+      <Row even>
+        <Button
+          kind="secondary"
+          icon={Phone}
+          label={t("common.call")}
+          aria-label={t("operator.booking.call", { name })}
+          onPress={() => dial(driver.phone)}
+        />
+        <Button
+          label={t("operator.actions.assign.confirm")}
+          aria-label={t("operator.drivers.assign", { name })}
+          disabled={busy}
+          onPress={onChoose}
+        />
+      </Row>
+    </Tile>
+  );
+}
