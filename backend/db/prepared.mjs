@@ -22,3 +22,20 @@ export function prepared(build) {
     return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }
+
+/** `(db, row) => …`, built once for each set of columns. */
+export function preparedInsert(table) {
+  const byColumns = new Map();
+  return (db, row) => {
+    const columns = Object.keys(row);
+    const key = columns.join();
+    if (!byColumns.has(key)) {
+      const values = (arg) => Object.fromEntries(columns.map((column) => [column, arg(column)]));
+      byColumns.set(
+        key,
+        prepared((db, arg) => db.insertInto(table).values(values(arg)))
+      );
+    }
+    return byColumns.get(key)(db, row);
+  };
+}

@@ -1,5 +1,5 @@
 import Database from "better-sqlite3";
-import { CompiledQuery, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from "kysely";
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
 class ImmediateDriver extends SqliteDriver {
@@ -21,6 +21,13 @@ class LocklessCompiler extends SqliteQueryCompiler {
   }
 }
 
+class TransactionalAdapter extends SqliteAdapter {
+  // Kysely would migrate outside a transaction, and a kill halfway would leave a schema that never opens.
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
 export function sqliteDialect(path) {
   const file = new Database(path);
   file.pragma("journal_mode = WAL");
@@ -32,6 +39,7 @@ export function sqliteDialect(path) {
   const config = { database: { prepare: (text) => statements.memo(text), close: () => file.close() } };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => Object.assign(new ImmediateDriver(config), { file }),
+    createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => new LocklessCompiler()
   });
 }

@@ -1,4 +1,4 @@
-import { prepared } from "../db/prepared.mjs";
+import { prepared, preparedInsert } from "../db/prepared.mjs";
 import { transact } from "../db/transact.mjs";
 import { Refusal } from "./refusal.mjs";
 
@@ -15,15 +15,7 @@ const findReplay = prepared((db, arg) =>
     .where("route", "=", arg("route"))
 );
 
-const keepReplay = prepared((db, arg) =>
-  db.insertInto("replays").values({
-    userId: arg("userId"),
-    clientRequestId: arg("clientRequestId"),
-    route: arg("route"),
-    recordId: arg("recordId"),
-    createdAt: arg("createdAt")
-  })
-);
+const keepReplay = preparedInsert("replays");
 
 /**
  * Runs `act` in a transaction, once for each `key` (`userId, clientRequestId, route`), and answers the id that it

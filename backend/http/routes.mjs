@@ -8,6 +8,15 @@ export const PUBLIC = "public";
 
 const NOTHING = object({});
 
+/** In the body or, for a request that has no JSON body, in the query. */
+export const REQUEST_ID = object({}, { clientRequestId: filledText(100) });
+
+export const replayKeyOf = ({ user, method, routeOptions, params, body, query }) => ({
+  userId: user.id,
+  clientRequestId: body?.clientRequestId ?? query.clientRequestId,
+  route: [method, routeOptions.url, ...Object.values(params)].join(" ")
+});
+
 function requireSession(ctx, roles) {
   return async (request) => {
     request.token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
@@ -55,16 +64,11 @@ export const read = (app, url, definition) => route(app, "GET", url, definition)
 export function write(app, method, url, { body = NOTHING, act, answer, ...definition }) {
   route(app, method, url, {
     ...definition,
-    body: {
-      ...body,
-      properties: { ...object({}, { clientRequestId: filledText(100) }).properties, ...body.properties }
-    },
+    query: REQUEST_ID,
+    body: { ...body, properties: { ...REQUEST_ID.properties, ...body.properties } },
     answer: async (ctx, request) => {
-      const { user } = request;
-      if (definition.roles && user.deletionRequestedAt) throw refusals.deletion_pending();
-      const target = [method, url, ...Object.values(request.params)].join(" ");
-      const key = { userId: user.id, clientRequestId: request.body.clientRequestId, route: target };
-      const recordId = await actOnce(ctx, key, (ctx) => act(ctx, request));
+      if (definition.roles && request.user.deletionRequestedAt) throw refusals.deletion_pending();
+      const recordId = await actOnce(ctx, replayKeyOf(request), (ctx) => act(ctx, request));
       return answer?.(ctx, request, recordId);
     }
   });

@@ -1,18 +1,9 @@
 import { findUser } from "../accounts/users.mjs";
 import { newId } from "../db/ids.mjs";
-import { prepared } from "../db/prepared.mjs";
+import { preparedInsert } from "../db/prepared.mjs";
 import { queueSms } from "./sms-outbox.mjs";
 
-const insertNotification = prepared((db, arg) =>
-  db.insertInto("notifications").values({
-    id: arg("id"),
-    userId: arg("userId"),
-    type: arg("type"),
-    payload: arg("payload"),
-    bookingId: arg("bookingId"),
-    createdAt: arg("createdAt")
-  })
-);
+const insertNotification = preparedInsert("notifications");
 
 /** Tells a user, in the caller's transaction. With `sms`, the text of the same name also reaches a closed app. */
 export async function notify(ctx, userId, type, payload = {}, { sms = false } = {}) {

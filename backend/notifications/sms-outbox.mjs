@@ -20,7 +20,7 @@ export async function queueSms(ctx, { phone, language }, template, values) {
       template,
       language,
       text: smsText({ template, language }, values),
-      bookingId: values.bookingId ?? null,
+      bookingId: values.replacedById ?? values.bookingId ?? null,
       nextTryAt: now,
       staleAt: Math.max(now, instantOf(values.pickupAt) ?? 0) + USEFUL_FOR
     })

@@ -46,9 +46,37 @@ export const SMS_TEXTS = {
     hi: "आपकी सवारी {time} की है। इसे रखने के लिए एक घंटा पहले ऐप में ऑनलाइन हो जाएँ।",
     en: "Your job is for {time}. Go online in the app an hour before to keep it."
   },
+  sos: {
+    hi: "एक यात्रा में सवारी ने SOS दबाया है। अभी ऐप में बुकिंग खोलें।",
+    en: "A rider pressed SOS on a trip. Open Bookings in the app now."
+  },
   overnight_unassigned: {
     hi: "सुबह 8 बजे से पहले की {count} बुकिंग बिना ड्राइवर के हैं। ऐप में ड्राइवर तय करें।",
     en: "Pickups before 8 am with no driver: {count}. Assign them in the app."
+  },
+  papers_approved: {
+    hi: "गाँव टैक्सी: आपके कागज़ मंज़ूर हो गए हैं। जानकारी ऐप में देखें।",
+    en: "Gaon Taxi: your papers are approved. See the app for details."
+  },
+  papers_rejected: {
+    hi: "गाँव टैक्सी: आपके कागज़ों में सुधार चाहिए। वजह ऐप में देखें।",
+    en: "Gaon Taxi: your papers need a correction. See the reason in the app."
+  },
+  driver_suspended: {
+    hi: "गाँव टैक्सी: आपका खाता रोक दिया गया है। वजह ऐप में देखें।",
+    en: "Gaon Taxi: your account is suspended. See the reason in the app."
+  },
+  driver_reinstated: {
+    hi: "गाँव टैक्सी: आपके खाते से रोक हटा दी गई है।",
+    en: "Gaon Taxi: your suspension is lifted."
+  },
+  paper_expiring: {
+    hi: "गाँव टैक्सी: आपका एक कागज़ {daysLeft} दिन में खत्म होगा। ऐप से नया भेजें।",
+    en: "Gaon Taxi: one of your papers ends soon (days left: {daysLeft}). Send the new one in the app."
+  },
+  paper_expired: {
+    hi: "गाँव टैक्सी: आपका एक कागज़ खत्म हो गया है। सवारी के लिए ऐप से नया भेजें।",
+    en: "Gaon Taxi: one of your papers has expired. Send the new one in the app to get rides."
   }
 };
 

@@ -25,10 +25,12 @@ export async function startWorld(
   const database = await createTestDatabase({ onDisk });
   let stopSweeping;
   let people = 0;
+  let lastTripDriverId = "";
 
   async function open(at, port) {
     Object.assign(world, await createStandIn({ database: database.location, ...options }));
     world.clock.hold(at);
+    world.ctx.startedAt = at;
     if (listen) world.url = await world.app.listen({ host: "127.0.0.1", port });
     stopSweeping = sweeping ? startSweeping(world.ctx) : null;
   }
@@ -103,6 +105,9 @@ export async function startWorld(
     /** An instant trip played up to a status: assigned, arrived, in_progress or completed. */
     async trip(status = "assigned", { rider, driver, ...changes } = {}) {
       const trip = { rider: rider ?? (await world.rider()), driver: driver ?? (await world.driver()) };
+      // An earlier trip's driver, free again and just as near, could get the offer.
+      await world.ctx.db.updateTable("drivers").set({ online: 0 }).where("userId", "=", lastTripDriverId).execute();
+      lastTripDriverId = trip.driver.id;
       if (driver) await driver.goOnline();
       trip.booking = await world.book(trip.rider, changes);
       let reached = await trip.driver.post(`/offers/${(await trip.driver.offer()).id}/accept`);

@@ -56,6 +56,7 @@ async function createBookings(db) {
     .addColumn("endedAt", "bigint")
     .addColumn("endedFar", "integer", counter)
     .addColumn("sosAt", "bigint")
+    .addColumn("reportedAt", "bigint")
     .addColumn("flaggedAt", "bigint")
     .addColumn("stars", "integer")
     .addColumn("cancelledBy", "text")

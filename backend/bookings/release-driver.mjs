@@ -1,0 +1,13 @@
+import { canBecome } from "../../rules/booking-states.mjs";
+import { goOffline } from "../dispatch/presence.mjs";
+import { dropDriver } from "./cancelling.mjs";
+import { lockBooking, openBookingsOf } from "./store.mjs";
+
+/** Takes a driver off the road: offline, with no offer and no job but a trip that has started. */
+export async function releaseDriver(ctx, driverId, cause = "driver_unavailable") {
+  await goOffline(ctx, driverId);
+  for (const { id } of await openBookingsOf(ctx, { id: driverId, role: "driver" })) {
+    const job = await lockBooking(ctx, id);
+    if (canBecome(job.status, "cancelled")) await dropDriver(ctx, job, { cause });
+  }
+}

@@ -1,0 +1,75 @@
+import { KM_PER_DEGREE, straightKm } from "../../rules/distance.mjs";
+import { MINUTE } from "../../rules/india-time.mjs";
+import { pickupOf } from "../bookings/store.mjs";
+import { prepared } from "../db/prepared.mjs";
+import { DRIVER_PROBLEMS, needsOf } from "./eligibility.mjs";
+import { hasOpenOffer } from "./offer-store.mjs";
+
+export const OFFER_RADIUS_KM = 15;
+// Looking close by first keeps the search short in a town full of drivers.
+const RADII_KM = [1.5, 5, OFFER_RADIUS_KM];
+const POSITION_LIFE = 2 * MINUTE;
+const REST_AFTER_LAPSE = MINUTE;
+
+/** A box that holds the circle, with a margin for the curve of the Earth. */
+export function boxAround({ lat, lng }, radiusKm) {
+  const latSpan = (radiusKm / KM_PER_DEGREE) * 1.01;
+  const lngSpan = latSpan / Math.cos((lat * Math.PI) / 180);
+  return { south: lat - latSpan, north: lat + latSpan, west: lng - lngSpan, east: lng + lngSpan };
+}
+
+const findFreeDrivers = prepared((db, arg) => {
+  const needs = new Proxy({}, { get: (_, name) => arg(name) });
+  return db
+    .selectFrom("drivers")
+    .select(["userId", "upiId", "lastLat as lat", "lastLng as lng"])
+    .select((eb) =>
+      eb
+        .selectFrom("offers")
+        .select((eb) => eb.fn.max("lapsedAt").as("lapsedAt"))
+        .where("bookingId", "=", arg("bookingId"))
+        .whereRef("driverId", "=", "drivers.userId")
+        .where("lapsedAt", "is not", null)
+        .as("lapsedAt")
+    )
+    .where("vehicleClass", "=", arg("vehicleClass"))
+    .where("online", "=", 1)
+    .where((eb) => eb.between("lastLat", arg("south"), arg("north")))
+    .where((eb) => eb.between("lastLng", arg("west"), arg("east")))
+    .where("lastSeenAt", ">", arg("seenAfter"))
+    .where((eb) => eb.not(hasOpenOffer("driverId", "drivers.userId")(eb)))
+    .where((eb) => eb.and(Object.values(DRIVER_PROBLEMS).map((applies) => eb.not(applies(eb, needs)))))
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom("passes")
+            .select("rideId")
+            .where("rideId", "=", arg("rideId"))
+            .whereRef("passes.driverId", "=", "drivers.userId")
+        )
+      )
+    );
+});
+
+/** Who is asked next: `{ driver }`, or else `{ onlyCashDrivers }`, which says whether cash would find one. */
+export async function chooseDriver(ctx, booking) {
+  const now = ctx.now();
+  const pickup = pickupOf(booking);
+  const search = { ...needsOf(booking, now), bookingId: booking.id, rideId: booking.rideId };
+  // With no processor, digital money can only go to the driver's own UPI ID.
+  const canBePaid = (driver) => booking.paymentMethod === "cash" || ctx.processor || driver.upiId;
+
+  let free;
+  for (const radiusKm of RADII_KM) {
+    const values = { ...search, ...boxAround(pickup, radiusKm), seenAfter: now - POSITION_LIFE };
+    free = (await findFreeDrivers(ctx.db, values))
+      .map((driver) => ({ ...driver, km: straightKm(driver, pickup) }))
+      .filter(({ km }) => km <= radiusKm + 1e-9)
+      .sort((one, other) => one.km - other.km);
+    const driver = free.find((driver) => !driver.lapsedAt && canBePaid(driver));
+    if (driver) return { driver };
+  }
+  const payable = free.filter(canBePaid);
+  const driver = payable.find(({ lapsedAt }) => now - lapsedAt >= REST_AFTER_LAPSE);
+  return { driver, onlyCashDrivers: free.length > 0 && payable.length === 0 };
+}

@@ -1,0 +1,52 @@
+import { newId } from "../db/ids.mjs";
+import { prepared } from "../db/prepared.mjs";
+
+const insertOffer = prepared((db, arg) =>
+  db
+    .insertInto("offers")
+    .values({ id: arg("id"), bookingId: arg("bookingId"), driverId: arg("driverId"), openUntil: arg("openUntil") })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("id")
+);
+
+/** The new offer's id, or undefined when the booking or the driver already has an open one. */
+export const openOffer = async (ctx, offer) => (await insertOffer(ctx.db, { id: newId(), ...offer }))[0]?.id;
+
+/** Whether the `bookingId` or `driverId` named by `reference` has an open offer. */
+export const hasOpenOffer = (column, reference) => (eb) =>
+  eb.exists(
+    eb
+      .selectFrom("offers")
+      .select("offers.id")
+      .whereRef(`offers.${column}`, "=", reference)
+      .where("offers.openUntil", "is not", null)
+  );
+
+/** Closes the open offer that matches, and gives its booking's id. */
+export async function withdrawOffer(ctx, match) {
+  const offer = await ctx.db
+    .updateTable("offers")
+    .set({ openUntil: null })
+    .where((eb) => eb.and(match))
+    .where("openUntil", "is not", null)
+    .returning("bookingId")
+    .executeTakeFirst();
+  return offer?.bookingId;
+}
+
+export async function lapseOffers(ctx) {
+  await ctx.db
+    .updateTable("offers")
+    .set((eb) => ({ lapsedAt: eb.ref("openUntil"), openUntil: null }))
+    .where("openUntil", "<=", ctx.now())
+    .execute();
+}
+
+/** The driver is not asked again for this booking, its replacement or its retry. */
+export async function passOver(ctx, { rideId }, driverId) {
+  await ctx.db
+    .insertInto("passes")
+    .values({ rideId, driverId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

@@ -1,0 +1,32 @@
+import { hash } from "node:crypto";
+import compress from "@fastify/compress";
+import etag from "@fastify/etag";
+import { answerError } from "./errors.mjs";
+import { refusals } from "./refusals.mjs";
+import { compileValidator } from "./validation.mjs";
+
+export const JSON_LIMIT = 64 * 1024;
+
+/** What holds for every route: validation, the shape of a refusal, and few bytes on the wire. */
+export async function applyConventions(app) {
+  app.setValidatorCompiler(compileValidator);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(async () => {
+    throw refusals.not_found();
+  });
+  app.decorateRequest("token", null).decorateRequest("user", null);
+
+  // Many clients name JSON as the type of a request that has no body.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.removeContentTypeParser(["application/json", "text/plain"]);
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+    parseJson(request, body || "{}", done)
+  );
+
+  app.addHook("onRequest", (request, reply, done) => {
+    reply.header("cache-control", "private, no-cache").header("x-content-type-options", "nosniff");
+    done();
+  });
+  await app.register(etag, { hashFn: (payload) => hash("sha1", payload, "base64url").slice(0, 16) });
+  await app.register(compress, { encodings: ["gzip"], threshold: 400, globalDecompression: false });
+}
