@@ -45,5 +45,5 @@ export async function markPaid(ctx, pending, { settledBy, method, collectorId = 
   await savePayment(ctx, payment, { ...paid(payment), settledBy, attemptId: null, providerOrderId: null, ...attempt });
   const news = { bookingId: payment.id, amount: amountDue(payment) };
   await notify(ctx, payment.riderId, "payment_received", news);
-  if (!collectorId) await notify(ctx, payment.driverId, "payment_received", news);
+  if (settledBy !== "driver") await notify(ctx, payment.driverId, "payment_received", news);
 }

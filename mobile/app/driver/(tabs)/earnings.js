@@ -1,0 +1,1 @@
+export { EarningsScreen as default } from "@/screens/driver/earnings/earnings-screen";

@@ -1,0 +1,1 @@
+export { TollScreen as default } from "@/screens/payments/toll-screen";

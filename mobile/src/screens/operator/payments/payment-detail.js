@@ -1,0 +1,128 @@
+import { router, useLocalSearchParams } from "expo-router";
+import Phone from "lucide-react-native/icons/phone";
+import { useState } from "react";
+
+import { AmountLine } from "@/components/amount-line";
+import { Button, IconButton } from "@/components/button";
+import { Caption } from "@/components/caption";
+import { Card } from "@/components/card";
+import { Column, Divider } from "@/components/layout";
+import { Notice } from "@/components/notice";
+import { Pill } from "@/components/pill";
+import { Awaiting } from "@/components/placeholder";
+import { Screen } from "@/components/screen";
+import { Heading, Text } from "@/components/text";
+import { space } from "@/design/tokens";
+import { useText } from "@/locales";
+import { dayAndTime, numberPlate, rupees } from "@/locales/format";
+import { BillLines } from "@/screens/payments/bill-lines";
+import { paymentTitle } from "@/screens/payments/payment-row";
+import { TollList } from "@/screens/payments/toll-list";
+import { dial } from "@/services/links";
+import { billOf } from "@/state/bill.mjs";
+import { useBookEntry } from "@/state/operator-payments";
+import { useRead } from "@/state/reads";
+import { AdjustDialog, ADJUSTMENTS } from "./adjust-dialog";
+import { standingOf } from "./standing";
+
+export function PaymentScreen() {
+  const t = useText();
+  return (
+    <Screen back title={t("payments.books.one")}>
+      <PaymentDetail id={useLocalSearchParams().id} />
+    </Screen>
+  );
+}
+
+export function PaymentDetail({ id }) {
+  const t = useText();
+  const entry = useBookEntry(id);
+  const { data: booking } = useRead(`/bookings/${id}`);
+  const [adjusting, setAdjusting] = useState(null);
+  const payment = entry.data;
+  if (!payment) return <Awaiting query={entry} />;
+
+  const { receiptNo, riderName, riderPhone, driverName, driverPhone, regNo } = payment;
+  const subtitle = [dayAndTime(payment.createdAt), receiptNo && t("payments.books.receipt", { receiptNo })];
+  return (
+    <>
+      <Card title={paymentTitle(t, payment)} subtitle={subtitle.filter(Boolean).join(" · ")}>
+        <Pill {...standingOf(t, payment)} />
+        {booking && <BillLines bill={billOf(booking)} totalLabel={t("payments.receipt.total")} />}
+        {payment.refunded > 0 && <AmountLine label={t("payments.books.refunded")} amount={payment.refunded} />}
+        {booking && <TollList booking={booking} />}
+        <Divider />
+        <Person role={t("payments.books.rider")} name={riderName} phone={riderPhone} />
+        <Person
+          role={regNo ? numberPlate(regNo) : t("payments.receipt.driver")}
+          name={driverName}
+          phone={driverPhone}
+        />
+      </Card>
+      <WhereTheMoneyIs payment={payment} />
+      {Object.entries(ADJUSTMENTS)
+        .filter(([, { applies }]) => applies(payment))
+        .map(([name]) => (
+          <Button key={name} kind="secondary" label={t(`payments.adjust.${name}`)} onPress={() => setAdjusting(name)} />
+        ))}
+      <History records={payment.records} />
+      <Button
+        kind="quiet"
+        label={t("payments.books.openTrip")}
+        onPress={() => router.push(`/operator/booking/${id}`)}
+      />
+      {adjusting && <AdjustDialog payment={payment} name={adjusting} onClose={() => setAdjusting(null)} />}
+    </>
+  );
+}
+
+function Person({ role, name, phone }) {
+  const t = useText();
+  return (
+    <Caption
+      title={name || role}
+      subtitle={[name && role, phone].filter(Boolean).join(" · ")}
+      right={
+        Boolean(phone) && (
+          <IconButton
+            icon={Phone}
+            tone="good"
+            label={t("payments.books.call", { name: name || role })}
+            onPress={() => dial(phone)}
+          />
+        )
+      }
+    />
+  );
+}
+
+function WhereTheMoneyIs({ payment }) {
+  const t = useText();
+  const { status, carriedById, owedToDriver, collectorName, driverName, toReturnByHand, refundUnderWay } = payment;
+  const owed = { collector: collectorName, driver: driverName ?? t("payments.receipt.driver") };
+  const messages = [
+    status === "pending" && carriedById && t("payments.books.carried"),
+    owedToDriver && t(collectorName ? "payments.books.collectedBy" : "payments.books.collectedOnline", owed),
+    toReturnByHand && t("payments.books.toReturn", { amount: rupees(toReturnByHand) }),
+    refundUnderWay && t("payments.books.refunding", { amount: rupees(refundUnderWay) })
+  ];
+  return messages.filter(Boolean).map((message) => <Notice key={message} tone="caution" message={message} />);
+}
+
+function History({ records }) {
+  const t = useText();
+  return (
+    <Card>
+      <Heading>{t("payments.books.history")}</Heading>
+      {records.map(({ position, kind, amount, method, actorName, reason, createdAt }) => (
+        <Column key={position} gap={space.tight / 2}>
+          <AmountLine label={t(`payments.record.${kind}`)} amount={amount} />
+          <Text size="small" tone="muted">
+            {[dayAndTime(createdAt), method && t(`payments.method.${method}`), actorName].filter(Boolean).join(" · ")}
+          </Text>
+          {Boolean(reason) && <Text size="small">{reason}</Text>}
+        </Column>
+      ))}
+    </Card>
+  );
+}

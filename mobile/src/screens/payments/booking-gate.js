@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from "expo-router";
+import ReceiptIndianRupee from "lucide-react-native/icons/receipt-indian-rupee";
+
+import { Awaiting, Placeholder } from "@/components/placeholder";
+import { goBack, Screen } from "@/components/screen";
+import { useText } from "@/locales";
+import { useBookingTag } from "@/services/crash-reports";
+import { useBooking } from "@/state/bookings";
+
+/** Shows `children(booking)` for the route's booking once it is loaded and `applies`; otherwise says `instead`. */
+export function BookingGate({ title, applies = Boolean, instead, children }) {
+  const t = useText();
+  const { booking, ...read } = useBooking(useLocalSearchParams().id);
+  useBookingTag(booking?.id);
+  if (booking && applies(booking)) return children(booking);
+  return (
+    <Screen back title={title}>
+      {booking ? (
+        <Placeholder
+          icon={ReceiptIndianRupee}
+          title={instead}
+          action={{ label: t("common.goBack"), onPress: goBack }}
+        />
+      ) : (
+        <Awaiting query={read} />
+      )}
+    </Screen>
+  );
+}
