@@ -2,7 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { corner, fills, palette, size, space, tint } from "@/design/tokens";
+import { corner, palette, size, space, tint } from "@/design/tokens";
 import { Icon } from "./icon";
 import { AboveTabBar } from "./screen";
 import { Text } from "./text";
@@ -80,7 +80,7 @@ function Tab({ label, icon, count, active, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  ground: { alignItems: "center", paddingHorizontal: space.gutter, backgroundColor: fills.page.colors[1] },
+  ground: { alignItems: "center", paddingHorizontal: space.gutter, backgroundColor: palette.pageFoot },
   bar: {
     flexDirection: "row",
     width: "100%",

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
   listPane: { width: 420 },
   gutters: { paddingHorizontal: space.gutter },
-  header: { minHeight: size.target + 2 * space.block, paddingHorizontal: space.gutter, paddingVertical: space.close },
+  header: { minHeight: size.header, paddingHorizontal: space.gutter, paddingVertical: space.close },
   body: { flexGrow: 1, gap: space.block, paddingBottom: space.block },
   footer: { paddingHorizontal: space.gutter, paddingTop: space.close, paddingBottom: space.gutter }
 });

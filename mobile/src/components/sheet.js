@@ -1,9 +1,10 @@
 import { BottomSheetModal, BottomSheetScrollView, useBottomSheet } from "@gorhom/bottom-sheet";
+import { LinearGradient } from "expo-linear-gradient";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useRef } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { corner, palette, size, space } from "@/design/tokens";
+import { corner, fills, palette, size, space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { useHardwareBack } from "./hardware-back";
 import { IconButton } from "./button";
@@ -16,7 +17,7 @@ export const sheetLook = {
   accessibilityRole: null,
   accessibilityLabel: null,
   handleComponent: () => <View style={styles.handle} />,
-  backgroundComponent: ({ style }) => <View style={[style, styles.background]} />
+  backgroundComponent: ({ style }) => <LinearGradient {...fills.sheet} style={[style, styles.background]} />
 };
 
 /** A bottom sheet over the screen. Mount it to show it. Keep text fields out: the keyboard closes it. */
@@ -66,8 +67,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corner.bar,
     borderWidth: 1,
     borderBottomWidth: 0,
-    borderColor: palette.line,
-    backgroundColor: palette.raised
+    borderColor: palette.line
   },
   handle: {
     alignSelf: "center",

@@ -1,16 +1,16 @@
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { corner, palette, size, space } from "@/design/tokens";
 import { Notice } from "./notice";
 
 function toastIn(tone) {
-  return function ToastBody({ text1, text2, isVisible }) {
+  return function ToastBody({ text1, text2, isVisible, hide }) {
     return (
       isVisible && (
-        <View style={styles.toast}>
+        <Pressable accessible={false} onPress={() => hide()} style={styles.toast}>
           <Notice tone={tone} title={text1} message={text2} />
-        </View>
+        </Pressable>
       )
     );
   };
@@ -18,8 +18,9 @@ function toastIn(tone) {
 
 const looks = { success: toastIn("good"), info: toastIn("accent"), error: toastIn("danger") };
 
+/** Toasts show below the header, so that they never cover Back or SOS. A tap dismisses one. */
 export function ToastHost() {
-  return <Toast config={looks} topOffset={useSafeAreaInsets().top + space.close} />;
+  return <Toast config={looks} topOffset={useSafeAreaInsets().top + size.header + space.section} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 export const palette = {
   page: "#070B14",
+  pageFoot: "#101426",
   raised: "#131B30",
   map: "#0B1527",
   scrim: "rgba(3, 6, 12, 0.72)",
@@ -24,14 +25,15 @@ export function tint(tone, opacity = 0.12) {
 }
 
 export const fills = {
-  page: { colors: [palette.page, "#101426"] },
+  page: { colors: [palette.page, palette.pageFoot] },
   card: { colors: ["rgba(24, 34, 60, 0.88)", "rgba(12, 18, 33, 0.82)"] },
+  sheet: { colors: [palette.raised, palette.pageFoot] },
   action: { colors: ["#7C4DEB", "#3D63F0", "#00C8F0"], locations: [0, 0.68, 1] }
 };
 
 export const space = { tight: 4, close: 8, block: 12, gutter: 16, section: 24 };
 export const corner = { tile: 12, card: 18, bar: 22, round: 999 };
-export const size = { icon: 20, disc: 44, target: 48, button: 54, tabBar: 68, column: 480, desk: 1180 };
+export const size = { icon: 20, disc: 44, target: 48, button: 54, header: 72, tabBar: 68, column: 480, desk: 1180 };
 
 /** From this window width a `wide` screen shows list and detail side by side. */
 export const WIDE_FROM = 900;

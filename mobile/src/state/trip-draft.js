@@ -1,4 +1,5 @@
 // The trip that the rider is putting together. It is kept on the phone, so a closed app or a reload loses none of it.
+import { useState } from "react";
 import { estimateFares } from "@rules/fare.mjs";
 import { HOUR, SECOND } from "@rules/india-time.mjs";
 import { serverNow } from "@/services/clock";
@@ -39,12 +40,24 @@ export function bookTrip(trip, { fareEstimate, distanceKm, retryOfId }) {
   return bookRide({ ...tripOf(trip), scheduledAt, fareEstimate, retryOfId }, { distanceKm });
 }
 
+function estimateOf(table, { pickup, drop, scheduledAt, vehicleClass }, now) {
+  if (!table || !pickup || !drop) return {};
+  const estimate = estimateFares(table, { pickup, drop, pickupAt: scheduledAt ?? now });
+  const ofClass = (each) => each.vehicleClass === vehicleClass;
+  return { ...estimate, chosen: estimate.options.find(ofClass), rule: table.rules.find(ofClass) };
+}
+
 /** Prices a trip on the phone, from the kept fare table. `chosen` and `rule` are those of the trip's own class. */
-export function useEstimate({ pickup, drop, scheduledAt, vehicleClass }) {
+export function useEstimate(trip) {
   const fares = useFares();
   const now = useServerNow(REPRICE_EVERY);
-  const estimate =
-    fares.data && pickup && drop && estimateFares(fares.data, { pickup, drop, pickupAt: scheduledAt ?? now });
-  const ofClass = (each) => each.vehicleClass === vehicleClass;
-  return { fares, now, ...estimate, chosen: estimate?.options.find(ofClass), rule: fares.data?.rules.find(ofClass) };
+  return { fares, now, ...estimateOf(fares.data, trip, now) };
+}
+
+/** The same, at the prices of the moment that the screen opened, so that a fare never changes under the finger. */
+export function useHeldEstimate(trip) {
+  const fares = useFares();
+  const now = useServerNow(REPRICE_EVERY);
+  const [held] = useState({ table: fares.data, now });
+  return { fares, now, ...estimateOf(held.table, trip, held.now) };
 }

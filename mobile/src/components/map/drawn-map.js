@@ -11,7 +11,7 @@ import { project, scaleBar } from "./projection";
 const MARKER_WIDTH = 132;
 const GLIDE_MS = 900;
 // The grid hangs from a fixed point, so that it moves with the land when the map is dragged.
-const GRID_ORIGIN = (view) => ({ lat: Math.round(view.lat), lng: Math.round(view.lng) });
+const gridOrigin = (view) => ({ lat: Math.round(view.lat), lng: Math.round(view.lng) });
 
 /** The map without tiles: markers, the straight line, a scale and the places around, at their true positions. */
 export function DrawnMap({ view, frame, markers, line, places }) {
@@ -22,7 +22,7 @@ export function DrawnMap({ view, frame, markers, line, places }) {
   return (
     <View aria-hidden style={styles.ground}>
       <Svg width={frame.width} height={frame.height}>
-        <Path d={gridPath(at(GRID_ORIGIN(view)), scale.px, frame)} stroke={tint("accent", 0.06)} />
+        <Path d={gridPath(at(gridOrigin(view)), scale.px, frame)} stroke={tint("accent", 0.06)} />
         {labels.map(({ key, x, y, isVillage }) => (
           <Circle key={key} cx={x} cy={y} r={isVillage ? 2 : 3.5} fill={palette.muted} />
         ))}
@@ -38,7 +38,7 @@ export function DrawnMap({ view, frame, markers, line, places }) {
         </MapText>
       ))}
       {markers.map((marker) => (
-        <Marker key={marker.kind} {...marker} {...at(marker)} />
+        <Marker key={marker.kind} {...marker} {...at(marker)} labelAbove={marker.lat > view.lat} />
       ))}
       <View style={styles.scale}>
         <View style={[styles.scaleBar, { width: scale.px }]} />
@@ -61,7 +61,7 @@ function MapText({ style, ...props }) {
   return <Text size="small" numberOfLines={1} allowFontScaling={false} {...props} style={[styles.text, style]} />;
 }
 
-function Marker({ kind, label, x, y }) {
+function Marker({ kind, label, labelAbove, x, y }) {
   const [position] = useState(() => new Animated.ValueXY({ x, y }));
   useEffect(() => {
     if (kind !== "driver") return position.setValue({ x, y });
@@ -72,7 +72,11 @@ function Marker({ kind, label, x, y }) {
   return (
     <Animated.View testID={`marker-${kind}`} style={[styles.marker, { transform: position.getTranslateTransform() }]}>
       <MarkerBadge kind={kind} />
-      {Boolean(label) && <MapText bold>{label}</MapText>}
+      {Boolean(label) && (
+        <MapText bold style={labelAbove && styles.above}>
+          {label}
+        </MapText>
+      )}
     </Animated.View>
   );
 }
@@ -82,6 +86,7 @@ const dottedLine = { stroke: palette.accent, strokeWidth: 3, strokeLinecap: "rou
 const styles = StyleSheet.create({
   ground: { position: "absolute", inset: 0, backgroundColor: palette.map, pointerEvents: "none", userSelect: "none" },
   text: { fontSize: 13, lineHeight: 20 },
+  above: { position: "absolute", top: -20 },
   placed: { position: "absolute" },
   marker: {
     position: "absolute",

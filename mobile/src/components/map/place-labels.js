@@ -11,7 +11,7 @@ const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bott
 export function placeLabels(places, markers, view, frame) {
   const taken = markers
     .map((marker) => project(marker, view, frame))
-    .map(({ x, y }) => ({ left: x - 52, right: x + 52, top: y - 22, bottom: y + 42 }));
+    .map(({ x, y }) => ({ left: x - 52, right: x + 52, top: y - 42, bottom: y + 42 }));
   taken.push({ left: 0, right: 130, top: frame.height - 34, bottom: frame.height });
 
   const labels = [];

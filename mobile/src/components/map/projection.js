@@ -4,7 +4,7 @@ import { KM_PER_DEGREE } from "@rules/distance.mjs";
 // A view is `{ lat, lng, kmPerPx }`, the point at the middle of the frame and the scale; a frame is `{ width, height }`.
 
 const KM_PER_PX = { closest: 0.002, fitted: 0.01, lonePoint: 0.09, farthest: 8 };
-const MARGIN = { x: 56, y: 52 };
+const MARGIN = { x: 56, y: 44 };
 const SCALE_BAR_PX = 72;
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));

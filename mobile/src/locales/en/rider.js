@@ -39,6 +39,7 @@ export const rider = {
     ends: { pickup: "Pickup: %{text}", drop: "Destination: %{text}" },
     choose: { pickup: "Choose the pickup", drop: "Choose the destination" },
     swap: "Swap pickup and destination",
+    drive: "About %{time}",
     vehicles: "Vehicle",
     tooSmall: "Only %{seats} seats for %{passengers} people",
     servedRange: "We drive trips of %{shortest} to %{longest} km. Change the pickup or the destination.",
@@ -113,7 +114,7 @@ export const rider = {
   },
   live: {
     arrivingIn: "Arriving in %{eta}",
-    coming: "Your driver is coming",
+    coming: "Driver on the way",
     pickupAt: "Pickup at %{time}",
     arrived: "Your car is here",
     toGo: "%{eta} to go",
@@ -155,8 +156,7 @@ export const rider = {
     fee: "Cancellation fee: %{fee}",
     feeWhy: "The driver has been on this trip for over 5 minutes. The fee is added to your next trip.",
     offline: {
-      feeFrom:
-        "No network. If the cancellation reaches us after this time, it costs %{fee}: %{when}. Call the driver too.",
+      feeFrom: "No network. If the cancellation reaches us late (after %{when}), it costs %{fee}. Call the driver too.",
       feeDue: "No network. The driver won't know until the cancellation reaches us, so call them too.",
       noDriverYet:
         "No network. A driver may accept before the cancellation reaches us; 5 minutes after that, it costs %{fee}."

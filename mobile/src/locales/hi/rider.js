@@ -39,6 +39,7 @@ export const rider = {
     ends: { pickup: "कहाँ से: %{text}", drop: "कहाँ तक: %{text}" },
     choose: { pickup: "चलने की जगह चुनें", drop: "जाने की जगह चुनें" },
     swap: "दोनों जगहें आपस में बदलें",
+    drive: "लगभग %{time}",
     vehicles: "गाड़ी",
     tooSmall: "%{passengers} लोग हैं, सीटें सिर्फ़ %{seats}",
     servedRange: "हम %{shortest} से %{longest} किमी तक की यात्रा कराते हैं। कोई एक जगह बदलकर देखें।",

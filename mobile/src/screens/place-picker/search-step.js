@@ -14,7 +14,7 @@ import { KIND_LOOKS } from "@/components/place-kind-looks";
 import { Placeholder } from "@/components/placeholder";
 import { savedPlaceIcon, savedPlaceName } from "@/components/saved-place-looks";
 import { Screen } from "@/components/screen";
-import { Heading, Text } from "@/components/text";
+import { Heading } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { palette, space } from "@/design/tokens";
 import { errorText, useText } from "@/locales";
@@ -55,6 +55,7 @@ export function SearchStep({ title, typed, onType, centre, showDistances, onPick
 function Results({ places, isLoading, error, offline, from, onPick, onPin }) {
   const t = useText();
   const roadFactor = useFares().data?.roadFactor;
+  const howFar = (place) => from && roadFactor && distance(Math.max(1, Math.round(roadKm(from, place, roadFactor))));
   const pinAction = { label: t("rider.place.pin"), icon: MapPinned, onPress: () => onPin() };
   return (
     <Column grow={places.length === 0} gap={space.close}>
@@ -65,12 +66,8 @@ function Results({ places, isLoading, error, offline, from, onPick, onPin }) {
             <Tile
               {...KIND_LOOKS[place.kind]}
               title={placeName(place)}
-              subtitle={placeRegion(place)}
-              right={
-                <Text size="small" tone="secondary">
-                  {from && roadFactor ? distance(roadKm(from, place, roadFactor)) : ""}
-                </Text>
-              }
+              subtitle={[placeRegion(place), howFar(place)].filter(Boolean).join(" · ")}
+              right={null}
               onPress={() => onPick(fromListedPlace(place))}
             />
           </Column>

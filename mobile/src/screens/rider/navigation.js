@@ -10,9 +10,9 @@ const tripKey = (booking) => booking.clientRequestId ?? booking.id;
 export const wasShown = (booking) => shownTrips.has(tripKey(booking));
 export const markShown = (booking) => shownTrips.add(tripKey(booking));
 
-export const openTrip = (booking) => router.push(`/rider/trip/${booking.id}`);
+export const openTrip = (booking) => router.navigate(`/rider/trip/${booking.id}`);
 
-export const openPayment = (booking) => router.push(`/rider/pay/${booking.id}`);
+export const openPayment = (booking) => router.navigate(`/rider/pay/${booking.id}`);
 
 export const leaveForHome = () => router.dismissTo("/rider");
 
@@ -26,5 +26,5 @@ export function showNewTrip(id) {
 /** Opens Trip setup with whatever is already known. */
 export function planTrip(trip, { schedule } = {}) {
   startDraft(trip);
-  router.push(schedule ? "/rider/setup?schedule=1" : "/rider/setup");
+  router.navigate(schedule ? "/rider/setup?schedule=1" : "/rider/setup");
 }

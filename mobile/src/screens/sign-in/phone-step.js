@@ -65,7 +65,7 @@ export function PhoneStep({ typed, onType, sent, onSent }) {
         />
       </Card>
       {demo ? <DemoSignIns {...demo} /> : <RoadPicture />}
-      <Button kind="quiet" label={t("signIn.privacy")} onPress={() => router.push("/privacy")} />
+      <Button kind="quiet" label={t("signIn.privacy")} onPress={() => router.navigate("/privacy")} />
     </Screen>
   );
 }

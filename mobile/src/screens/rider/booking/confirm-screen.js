@@ -1,7 +1,7 @@
 import { Redirect, router, useIsFocused } from "expo-router";
 import Banknote from "lucide-react-native/icons/banknote";
 import QrCode from "lucide-react-native/icons/qr-code";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { CANCEL_FEE } from "@rules/cancellation.mjs";
 import { FREE_WAITING } from "@rules/final-fare.mjs";
 import { MINUTE } from "@rules/india-time.mjs";
@@ -21,11 +21,23 @@ import { useText } from "@/locales";
 import { rupees, timeInWords } from "@/locales/format";
 import { outcomeOf } from "@/state/queue";
 import { useWrite } from "@/state/reads";
-import { bookTrip, changeDraft, choosePickup, clearDraft, useEstimate, useTripDraft } from "@/state/trip-draft";
+import { bookTrip, changeDraft, choosePickup, clearDraft, useHeldEstimate, useTripDraft } from "@/state/trip-draft";
 import { showNewTrip } from "../navigation";
 import { FareLines } from "./fare-lines";
 import { PassengerFields } from "./passenger-fields";
 import { chosenTimeProblem } from "./pickup-times";
+
+const DOUBLE_TAP_MS = 500;
+
+// Book appears exactly where Continue was, so the second half of a double tap would call a car.
+function useIsPastDoubleTap() {
+  const [isPast, setPast] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setPast, DOUBLE_TAP_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  return isPast;
+}
 
 export function ConfirmScreen() {
   const t = useText();
@@ -33,7 +45,8 @@ export function ConfirmScreen() {
   // The screen keeps showing the trip while it leaves, though the draft is gone by then.
   const [booked, setBooked] = useState(null);
   const trip = booked ?? draft;
-  const { fares, now, distanceKm, options, chosen, rule } = useEstimate(trip);
+  const { fares, now, distanceKm, options, chosen, rule } = useHeldEstimate(trip);
+  const canBook = useIsPastDoubleTap();
   const isFocused = useIsFocused();
 
   const booking = useWrite(async () => {
@@ -76,6 +89,8 @@ export function ConfirmScreen() {
         ) : (
           <Button
             label={t("rider.confirm.book", { fare: rupees(chosen.fareEstimate) })}
+            disabled={!canBook}
+            dimWhenDisabled={canBook}
             busy={booking.busy || Boolean(booked)}
             onPress={() => booking.run()}
           />

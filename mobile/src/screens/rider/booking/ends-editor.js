@@ -10,7 +10,7 @@ import { size, space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { changeDraft } from "@/state/trip-draft";
 
-export const chooseEnd = (end) => router.push(`/rider/place?end=${end}`);
+export const chooseEnd = (end) => router.navigate(`/rider/place?end=${end}`);
 
 export function EndsEditor({ pickup, drop }) {
   const t = useText();

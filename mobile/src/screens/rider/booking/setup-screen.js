@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Zap from "lucide-react-native/icons/zap";
-import { useState } from "react";
-import { LONGEST_ROUTE_KM, SHORTEST_ROUTE_KM } from "@rules/distance.mjs";
+import { useEffect, useState } from "react";
+import { drivingMinutes, LONGEST_ROUTE_KM, SHORTEST_ROUTE_KM } from "@rules/distance.mjs";
 import { priceTrip } from "@rules/fare.mjs";
+import { MINUTE } from "@rules/india-time.mjs";
 import { Button } from "@/components/button";
 import { TripMap } from "@/components/map/trip-map";
 import { Notice } from "@/components/notice";
@@ -13,7 +14,8 @@ import { Screen } from "@/components/screen";
 import { Text } from "@/components/text";
 import { Choice, Tile } from "@/components/tile";
 import { useText } from "@/locales";
-import { distance, timeInWords } from "@/locales/format";
+import { distance, duration, timeInWords } from "@/locales/format";
+import { refresh } from "@/state/query-client";
 import { changeDraft, useEstimate } from "@/state/trip-draft";
 import { useDraftWithPickup } from "../use-pickup";
 import { chooseEnd, EndsEditor } from "./ends-editor";
@@ -29,6 +31,8 @@ export function SetupScreen() {
   const [isChoosingTime, setChoosingTime] = useState(Boolean(useLocalSearchParams().schedule));
   const timeProblem = chosenTimeProblem(scheduledAt, now);
   const missingEnd = ["pickup", "drop"].find((end) => !trip[end]);
+  // In the background: the cards do not wait for it, and it brings any fee that is owed for Confirm.
+  useEffect(() => void refresh("/fares"), []);
 
   function setTime(time) {
     changeDraft({ scheduledAt: time });
@@ -37,7 +41,7 @@ export function SetupScreen() {
 
   function goOn() {
     changeDraft({ pickup });
-    router.push("/rider/confirm");
+    router.navigate("/rider/confirm");
   }
 
   return (
@@ -45,6 +49,7 @@ export function SetupScreen() {
       back
       scroll={false}
       title={t("rider.setup.title")}
+      subtitle={served && t("rider.setup.drive", { time: duration(drivingMinutes(distanceKm) * MINUTE) })}
       right={distanceKm !== undefined && <Pill label={distance(distanceKm)} tone={served ? "accent" : "danger"} />}
       footer={
         missingEnd ? (

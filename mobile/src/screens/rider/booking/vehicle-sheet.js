@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   room: { flex: 1, marginHorizontal: -space.gutter, overflow: "hidden" },
   map: { marginHorizontal: space.gutter },
   fitted: { minHeight: 0 },
-  cards: { paddingHorizontal: space.gutter },
+  cards: { paddingHorizontal: space.gutter, paddingBottom: space.tight },
   card: { paddingVertical: space.tight }
 });

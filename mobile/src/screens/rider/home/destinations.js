@@ -58,7 +58,7 @@ function FixedPlace({ label, place }) {
     <Tile
       label={place ? name : t("rider.home.addPlace", { name })}
       onPress={() =>
-        place ? planTrip({ drop: fromSavedPlace(place) }) : router.push(`/rider/saved-place?label=${label}`)
+        place ? planTrip({ drop: fromSavedPlace(place) }) : router.navigate(`/rider/saved-place?label=${label}`)
       }
       style={styles.fixed}
     >

@@ -47,7 +47,7 @@ export function HomeScreen() {
         title={t("rider.whereTo")}
         highlight="accent"
         right={<Icon icon={ChevronRight} />}
-        onPress={() => router.push("/rider/where-to")}
+        onPress={() => router.navigate("/rider/where-to")}
       />
       <Destinations />
     </Screen>

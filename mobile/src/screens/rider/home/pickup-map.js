@@ -18,7 +18,7 @@ import { refreshHere } from "@/state/here";
 import { choosePickup } from "@/state/trip-draft";
 import { usePickup } from "../use-pickup";
 
-const typePickup = () => router.push("/rider/pickup");
+const typePickup = () => router.navigate("/rider/pickup");
 
 /** The map around the pickup, or the two ways to set one. */
 export function PickupMap() {

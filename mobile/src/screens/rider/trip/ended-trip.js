@@ -86,7 +86,7 @@ export function Completed({ booking }) {
         icon={Star}
         tone="caution"
         title={stars ? t("rider.ended.rated", { count: stars }) : t("rider.ended.rate")}
-        onPress={stars ? undefined : () => router.push(`/rider/rate/${id}`)}
+        onPress={stars ? undefined : () => router.navigate(`/rider/rate/${id}`)}
       />
       {booking.driver && <DriverCard booking={booking} />}
     </Screen>

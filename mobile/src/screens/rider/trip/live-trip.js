@@ -1,12 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { hasPassed } from "@rules/cancellation.mjs";
 import { instantOf, MINUTE } from "@rules/india-time.mjs";
 import { Button } from "@/components/button";
 import { TripMap } from "@/components/map/trip-map";
 import { Notice } from "@/components/notice";
-import { Pill } from "@/components/pill";
 import { Screen } from "@/components/screen";
-import { corner, palette } from "@/design/tokens";
+import { Text } from "@/components/text";
 import { useText } from "@/locales";
 import { clockTime, duration, timeAgo } from "@/locales/format";
 import { FareApproval } from "@/screens/payments/fare-approval";
@@ -42,16 +41,13 @@ export function LiveTrip({ booking }) {
     <Screen
       back
       title={headline(t, booking, isFresh, isAhead)}
+      subtitle={<PositionAge seenAt={driver.lastSeenAt} isFresh={isFresh} />}
       right={<SosButton booking={booking} />}
       footer={<CancelOrCall booking={booking} />}
     >
       <FareApproval booking={booking} />
       <DriverLate booking={booking} />
-      <TripMap pickup={pickup} drop={isRiding ? drop : undefined} driver={driver} style={styles.map}>
-        <View style={styles.age}>
-          <PositionAge seenAt={driver.lastSeenAt} isFresh={isFresh} />
-        </View>
-      </TripMap>
+      <TripMap pickup={pickup} drop={isRiding ? drop : undefined} driver={driver} style={styles.map} />
       <DriverCard booking={booking} />
       {!isRiding && <StartCode booking={booking} />}
       <TripCharges booking={booking} />
@@ -64,7 +60,11 @@ function PositionAge({ seenAt, isFresh }) {
   const t = useText();
   const now = useServerNow();
   const label = seenAt ? t("rider.live.seen", { ago: timeAgo(seenAt, now) }) : t("rider.live.notSeen");
-  return <Pill label={label} tone={isFresh ? "secondary" : "caution"} />;
+  return (
+    <Text size="small" tone={isFresh ? "muted" : "caution"} style={styles.age}>
+      {label}
+    </Text>
+  );
 }
 
 function DriverLate({ booking }) {
@@ -85,12 +85,5 @@ function DriverLate({ booking }) {
 
 const styles = StyleSheet.create({
   map: { minHeight: 250 },
-  age: {
-    position: "absolute",
-    right: 6,
-    bottom: 6,
-    maxWidth: "62%",
-    borderRadius: corner.card,
-    backgroundColor: palette.map
-  }
+  age: { top: 0 }
 });

@@ -30,7 +30,7 @@ export function TripsScreen() {
         empty={{
           icon: Route,
           title: t("rider.trips.none"),
-          action: { label: t("rider.trips.book"), icon: Search, onPress: () => router.push("/rider/where-to") }
+          action: { label: t("rider.trips.book"), icon: Search, onPress: () => router.navigate("/rider/where-to") }
         }}
       />
     </Screen>
