@@ -14,7 +14,7 @@ const chosenDatabase = ({ demo }) => (demo ? readDemoDatabase() : readProduction
 async function withDatabase(options, work) {
   const { describeDatabase, openDatabaseFor } = await import("./production/database-use.mjs");
   const location = chosenDatabase(options);
-  const db = await openDatabaseFor(options.demo ? "demo" : "production", location);
+  const db = await openDatabaseFor(options.demo ? "demo" : "production", location, { patienceMs: 0 });
   console.log(`Database: ${describeDatabase(location)}`);
   await work({ db, now: Date.now }).finally(() => db.destroy());
 }

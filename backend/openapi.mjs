@@ -27,6 +27,9 @@ function describeRoute({ schema = {}, url }) {
   };
 }
 
+// JSON Schema allows an empty list here, and OpenAPI 3.0 does not.
+const withoutEmptyRequired = (key, value) => (key === "required" && value.length === 0 ? undefined : value);
+
 /** The OpenAPI description, generated from the routes' own schemas. `x-roles` says who may call each. */
 export async function describeApi(version) {
   const db = await openDatabase(":memory:");
@@ -39,7 +42,7 @@ export async function describeApi(version) {
     prepare: (app) => app.register(swagger, { openapi, transform: describeRoute })
   });
   await app.ready();
-  const description = app.swagger();
+  const description = JSON.parse(JSON.stringify(app.swagger(), withoutEmptyRequired));
   await app.close();
   await db.destroy();
   return description;

@@ -9,6 +9,8 @@ import { announce, expo, MOBILE, PROGRESS, ROOT } from "./shell.mjs";
 const SOURCE_FOLDERS = ["rules", "mobile/app", "mobile/assets", "mobile/src"];
 const NOT_BUNDLED = /[\\/](__tests__|testing)[\\/]/;
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|ico|svg)$/;
+// The page is public, and has no use for these.
+const PHONE_ONLY = { API_URL: "", GOOGLE_MAPS_KEY: "" };
 const ENCODERS = { br: promisify(zlib.brotliCompress), gz: (bytes) => promisify(zlib.gzip)(bytes, { level: 9 }) };
 
 async function filesIn(folder, recursive = true) {
@@ -46,7 +48,7 @@ export async function ensureWebBuild(output = path.join(MOBILE, "dist")) {
   const origins = SENTRY_DSN ? [new URL(SENTRY_DSN).origin] : [];
   await ensureInstalled(MOBILE);
   announce("Building the web app. The first time takes about two minutes.");
-  await expo(["export", "--platform", "web", "--output-dir", output], { stdio: PROGRESS });
+  await expo(["export", "--platform", "web", "--output-dir", output], { stdio: PROGRESS, env: PHONE_ONLY });
   announce("Compressing it.");
   await Promise.all((await filesIn(output)).filter((file) => COMPRESSIBLE.test(file)).map(precompress));
   await fs.writeFile(recordFile, JSON.stringify({ fingerprint, origins }));

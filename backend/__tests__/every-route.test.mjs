@@ -17,7 +17,7 @@ const OPEN_TO_ALL = [
   "POST /auth/otp/verify",
   "POST /payments/webhook"
 ];
-const TAKES_AN_ID = /^(\w+Id|\w+Url)$/;
+const TAKES_AN_ID = /^(?!clientRequestId|upiId)\w+(Id|Url)$/;
 
 const description = await describeApi("test");
 
@@ -166,14 +166,13 @@ test("another user's ids are refused on every route, show nothing and change not
   const before = await recordsIn(world);
 
   for (const route of ROUTES.filter(({ path }) => path !== "/t/{token}")) {
-    const idFields = Object.keys(route.body?.properties ?? {}).filter(
-      (name) => TAKES_AN_ID.test(name) && name !== "clientRequestId"
-    );
+    const idFields = Object.keys(route.body?.properties ?? {}).filter((name) => TAKES_AN_ID.test(name));
     const inPath = route.path.includes("{");
     if (route.method !== "GET" && !inPath && idFields.length === 0) continue;
     for (const { idsFor, known, secrets } of trips) {
       const request = { ...plainRequest(route, "", known), ids: idsFor(route) };
-      for (const name of idFields) request.body[name] = known[name] ?? known.photoUrl;
+      for (const name of idFields)
+        request.body[name] = known[name] ?? (name.endsWith("Url") ? known.photoUrl : known.bookingId);
       for (const stranger of strangers.filter((stranger) => mayCall(route, stranger))) {
         const { statusCode, body } = await send(stranger, route, request);
         const context = `${route.name} as ${stranger.user.role}: ${body}`;
@@ -235,7 +234,7 @@ test("bad input on the caller's own records is never a 5xx, and a refusal has th
 
     if (route.method !== "GET" && served.has(route)) {
       // Past every deadline that the input may have set, and on to fresh trips.
-      await world.advance(8 * DAY);
+      for (const wait of [8 * DAY, HOUR]) await world.advance(wait);
       trips = await stageTrips(world);
     }
   }

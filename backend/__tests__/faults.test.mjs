@@ -1,9 +1,15 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import net from "node:net";
 import path from "node:path";
 import { test } from "node:test";
 import { sql } from "kysely";
 import { findPostgres, startPostgres } from "../../scripts/postgres.mjs";
+import { createApp } from "../app.mjs";
+import { createContext } from "../context.mjs";
+import { openDatabase } from "../db/database.mjs";
 import { temporaryFolder } from "../testing/command-line.mjs";
+import { createTestDatabase } from "../testing/database.mjs";
 import { audit } from "../testing/faults/audit.mjs";
 import { runFaults } from "../testing/faults/fault-run.mjs";
 import { tripRequest } from "../testing/samples.mjs";
@@ -12,6 +18,7 @@ import { startWorld } from "../testing/world.mjs";
 const SHORT = { trips: 25, seed: "short" };
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 const sqliteOnly = { skip: onPostgres && "about SQLite" };
+const postgresOnly = { skip: !onPostgres && "needs TEST_DATABASE_URL" };
 
 test("killing the server loses and doubles nothing on SQLite", sqliteOnly, async (t) => {
   const database = path.join(temporaryFolder(t), "taxi.sqlite");
@@ -67,4 +74,44 @@ test("a full disk refuses writes with 503, keeps reads going, and recovers", sql
   await limitPages(1_000_000);
   await rider.post("/bookings", booking(stored));
   assert.equal((await rider.get("/bookings")).items.length, stored + 1);
+});
+
+test("a PostgreSQL server that goes silent gives 503, and its half-done work is dropped", postgresOnly, async (t) => {
+  const database = await createTestDatabase();
+  const url = new URL(database.location);
+  const { hostname, port } = url;
+  let isCut = false;
+  const cable = net.createServer((near) => {
+    const far = net.connect(port || 5432, hostname);
+    for (const [from, to] of [
+      [near, far],
+      [far, near]
+    ]) {
+      from
+        .on("data", (bytes) => isCut || to.write(bytes))
+        .on("close", () => to.destroy())
+        .on("error", () => {});
+    }
+  });
+  await once(cable.listen(0, "127.0.0.1"), "listening");
+  url.host = `127.0.0.1:${cable.address().port}`;
+  const db = await openDatabase(url.href, { patienceMs: 3000 });
+  const app = await createApp(createContext({ db }));
+  t.after(async () => {
+    await app.close();
+    await db.destroy();
+    cable.close();
+    await database.drop();
+  });
+
+  const halfDone = db.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom("fareRules").execute();
+    isCut = true;
+  });
+  await assert.rejects(halfDone);
+  assert.equal((await app.inject("/health")).statusCode, 503);
+
+  isCut = false;
+  assert.equal((await app.inject("/health")).statusCode, 200);
+  assert.equal((await db.selectFrom("fareRules").selectAll().execute()).length, 4);
 });

@@ -16,13 +16,20 @@ async function getMigrations() {
   return Object.fromEntries(await Promise.all(files.map(load)));
 }
 
-/** Opens a PostgreSQL URL, a SQLite file or ":memory:", and brings its schema up to date. */
-export async function openDatabase(location) {
-  const db = new Kysely({ dialect: isPostgresUrl(location) ? postgresDialect(location) : sqliteDialect(location) });
+async function migrate(db) {
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error) {
-    await db.destroy();
-    throw error;
-  }
-  return db;
+  if (!error) return db;
+  await db.destroy();
+  throw error;
+}
+
+/**
+ * Opens a PostgreSQL URL, a SQLite file or ":memory:", and brings its schema up to date. A PostgreSQL server that is
+ * silent for `patienceMs` fails the query; bulk work passes 0, for no limit.
+ */
+export async function openDatabase(location, { patienceMs = 30_000 } = {}) {
+  if (!isPostgresUrl(location)) return migrate(new Kysely({ dialect: sqliteDialect(location) }));
+  const migrated = await migrate(new Kysely({ dialect: postgresDialect(location, 0) }));
+  await migrated.destroy();
+  return new Kysely({ dialect: postgresDialect(location, patienceMs) });
 }

@@ -16,9 +16,9 @@ export function describeDatabase(location) {
 }
 
 /** Opens a database as "demo" or "production". The first use marks it, and it never opens as the other. */
-export async function openDatabaseFor(use, location) {
+export async function openDatabaseFor(use, location, options) {
   if (!isPostgresUrl(location)) await fs.mkdir(path.dirname(location), { recursive: true });
-  const db = await openDatabase(location).catch((cause) => {
+  const db = await openDatabase(location, options).catch((cause) => {
     throw new Error(`Cannot open ${describeDatabase(location)}: ${cause.message || cause.code}`, { cause });
   });
   const findUse = () => db.selectFrom("databaseUse").select("kind").executeTakeFirst();

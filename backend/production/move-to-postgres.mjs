@@ -81,7 +81,7 @@ export async function moveToPostgres(file, url, onTable) {
   const source = openAlone(file);
   let target;
   try {
-    target = await openDatabaseFor("production", url);
+    target = await openDatabaseFor("production", url, { patienceMs: 0 });
     await target.transaction().execute(async (transaction) => {
       if (await transaction.selectFrom("users").select("id").limit(1).executeTakeFirst()) {
         throw new Error(`${describeDatabase(url)} has users already. Move into an empty database.`);

@@ -25,7 +25,7 @@ function* auditBookings({ bookings, bookingEvents }, told) {
     const steps = where(bookingEvents, "bookingId", id).map(({ kind }) => kind);
     if (new Set(steps).size < steps.length) yield `booking ${id} took a step twice: ${steps}`;
     const overlaps = (other) => other.id !== id && other.endedAt > assignedAt && other.assignedAt < endedAt;
-    if (endedAt && where(bookings, "driverId", driverId).some(overlaps)) yield `driver ${driverId} had two trips`;
+    if (driverId && where(bookings, "driverId", driverId).some(overlaps)) yield `driver ${driverId} had two trips`;
   }
 }
 

@@ -13,6 +13,7 @@ const OPERATOR = "9700000000";
 const RIDERS = 8;
 const DRIVERS = 6;
 const TRIPS_FOR_EACH_APPLICANT = 10;
+const TRIPS_FOR_EACH_KILL = 10;
 const MEAN_WRITES_BETWEEN_KILLS = 40;
 const LONGEST_RUN = 20 * MINUTE;
 
@@ -31,7 +32,7 @@ async function gather(run, trips) {
   return { operator, drivers, applicants, riders: await some(RIDERS, "rider"), stranded: await some(2, "rider") };
 }
 
-/** Kills by progress, not by the clock, so that a slow machine meets as many faults as a fast one. */
+/** Kills by progress, not by the clock, so that a slow machine still gets its trips done. */
 async function wreakHavoc(run, { trips, postgres, until, isOver }) {
   const { tally, cluster } = run;
   while (!isOver()) {
@@ -55,6 +56,10 @@ async function wreakHavoc(run, { trips, postgres, until, isOver }) {
 async function play(run, { trips, postgres }) {
   const { operator, drivers, applicants, riders, stranded } = await gather(run, trips);
   const tripsDone = () => run.told.payments.length;
+  const isEnough = () =>
+    tripsDone() >= trips &&
+    run.tally.kills >= trips / TRIPS_FOR_EACH_KILL &&
+    (!postgres || run.tally.databaseCrashes > 0);
   let ridersAreHome = false;
   const isOver = () => ridersAreHome;
 
@@ -63,7 +68,7 @@ async function play(run, { trips, postgres }) {
   }
 
   const farSearches = [await bookFarAway(run, stranded[0])];
-  const rides = Promise.all(riders.map((rider) => rideUntil(run, rider, () => tripsDone() >= trips)));
+  const rides = Promise.all(riders.map((rider) => rideUntil(run, rider, isEnough)));
   const work = [
     rides.then(() => (ridersAreHome = true)),
     wreakHavoc(run, { trips, postgres, until, isOver }),
