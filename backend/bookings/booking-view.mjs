@@ -1,6 +1,7 @@
 import { hasLiveDriver, isActive, needsDriver } from "../../rules/booking-states.mjs";
 import { cancellationTimes } from "../../rules/cancellation.mjs";
 import { drivingMinutes, roadKm } from "../../rules/distance.mjs";
+import { ratingAvgOf } from "../../rules/rating.mjs";
 import { prepared } from "../db/prepared.mjs";
 import { iso } from "../http/schemas.mjs";
 import { paymentFieldsOf } from "../payments/booking-fields.mjs";
@@ -21,9 +22,6 @@ export const selectForView = (db) =>
     .select(["drivers.ratingSum", "drivers.ratingCount", "drivers.lastLat", "drivers.lastLng", "drivers.lastSeenAt"]);
 
 const findForView = prepared((db, arg) => selectForView(db).where("bookings.id", "=", arg("id")));
-
-export const ratingAvgOf = ({ ratingSum, ratingCount }) =>
-  ratingCount > 0 ? Math.round((ratingSum / ratingCount) * 100) / 100 : undefined;
 
 function whereabouts(row, position) {
   const target = row.status === "in_progress" ? dropOf(row) : pickupOf(row);

@@ -47,9 +47,13 @@ export async function assignDriver(ctx, booking, driver, actorId) {
   return assigned;
 }
 
-/** Assigns by hand. A booking that has a driver is replaced first, and the replacement is returned. */
-export async function assignByOperator(ctx, operator, booking, { driverId, reason }) {
+/**
+ * Assigns by hand. A booking that has a driver is replaced first, and the replacement is returned. `replacesDriverId`
+ * is the driver whom the operator saw on it, or null, so that one who has just accepted is not displaced unseen.
+ */
+export async function assignByOperator(ctx, operator, booking, { driverId, replacesDriverId, reason }) {
   if (booking.status === "assigned" && booking.driverId === driverId) return booking;
+  if (replacesDriverId !== undefined && replacesDriverId !== booking.driverId) throw bookingRefusals.invalid_state();
   const isReassignable = booking.status === "assigned" || booking.status === "arrived";
   if (!isReassignable && !(needsDriver(booking) && ctx.now() < booking.searchEndsAt)) {
     throw bookingRefusals.invalid_state();

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { withoutSeparators } from "../../rules/digits.mjs";
 import { straightKm } from "../../rules/distance.mjs";
-import { ratingAvgOf } from "../bookings/booking-view.mjs";
+import { ratingAvgOf } from "../../rules/rating.mjs";
 import { pickupOf } from "../bookings/store.mjs";
 import { iso } from "../http/schemas.mjs";
 import { problemWith } from "./eligibility.mjs";

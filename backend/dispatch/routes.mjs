@@ -111,7 +111,7 @@ function operatorRoutes(app) {
   bookingAction(app, "/operator/bookings/:id/assign", {
     summary: "Assign a driver; reassigning answers with the replacement",
     roles,
-    body: object({ driverId: id }, { reason }),
+    body: object({ driverId: id }, { replacesDriverId: id, reason }),
     act: (ctx, booking, { user, body }) => assignByOperator(ctx, user, booking, body)
   });
 }
