@@ -15,6 +15,8 @@ const openDriving = (open, { driver, booking }, options) =>
 
 const statusOf = (trip) => expect.poll(async () => (await paymentNow(trip))?.status);
 
+const sheetClosed = (page) => expect(page.getByRole("dialog")).toHaveCount(0);
+
 async function endTrip(page) {
   await button(page, "End trip").click();
   await page.getByRole("dialog").getByRole("button", { name: /end/i }).click();
@@ -38,6 +40,7 @@ test("Check 10: a declined digital payment stays pending and offers Pay with cas
 
   await see(page, "The payment did not go through");
   await expect(button(page, "Retry")).toBeVisible();
+  await sheetClosed(page);
   await snap(page, "pay-failed");
   await statusOf(trip).toBe("pending");
   await button(page, "Pay with cash").click();
@@ -64,6 +67,7 @@ test("a payment that is not confirmed yet warns against paying twice, then gives
   await see(page, "नकली भुगतान");
   await button(page, "बंद करें").click();
   await see(page, "आपके भुगतान की जाँच हो रही है");
+  await sheetClosed(page);
   await snap(page, "pay-checking-hi");
   await button(page, "नकद दें").click();
   await see(page, "पहला भुगतान अब भी पहुँच सकता है");
@@ -125,7 +129,7 @@ test.describe("with no processor", () => {
     await statusOf(trip).toBe("pending");
     await confirm(trip, 460, "upi");
     await see(page, "₹460 paid");
-    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await sheetClosed(page);
   });
 });
 

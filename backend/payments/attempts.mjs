@@ -1,6 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { DAY, MINUTE, SECOND } from "../../rules/india-time.mjs";
-import { prepared } from "../db/prepared.mjs";
+import { prepared, preparedInsert } from "../db/prepared.mjs";
 import { transact } from "../db/transact.mjs";
 import { notify } from "../notifications/notify.mjs";
 import { askProcessor, newReference, nextCheck } from "./processor-work.mjs";
@@ -18,6 +18,7 @@ const WATCHED_FOR = 3 * DAY;
 // Processors send a webhook again unless it is answered within 3 s.
 const WEBHOOK_WAIT = 2 * SECOND;
 
+const insertAttempt = preparedInsert("paymentAttempts");
 const selectAttempt = prepared((db, arg) => db.selectFrom("paymentAttempts").selectAll().where("id", "=", arg("id")));
 
 export const findAttempt = async (ctx, id) => (await selectAttempt(ctx.db, { id }))[0];
@@ -31,18 +32,15 @@ export async function startAttempt(ctx, payment, method) {
   if (earlier.length >= MOST_ATTEMPTS) throw refusals.too_many_attempts();
 
   const [id, now] = [newReference(), ctx.now()];
-  await ctx.db
-    .insertInto("paymentAttempts")
-    .values({
-      id,
-      paymentId: payment.id,
-      method,
-      amount: amountDue(payment),
-      status: "started",
-      createdAt: now,
-      nextCheckAt: nextCheck(now, now)
-    })
-    .execute();
+  await insertAttempt(ctx.db, {
+    id,
+    paymentId: payment.id,
+    method,
+    amount: amountDue(payment),
+    status: "started",
+    createdAt: now,
+    nextCheckAt: nextCheck(now, now)
+  });
   await savePayment(ctx, payment, { method, attemptId: id, attemptState: "checking", providerOrderId: null });
   await addRecord(ctx, payment, "attempt_started", { method, reference: id, actorId: payment.riderId });
 }

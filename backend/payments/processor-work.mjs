@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { HOUR, SECOND } from "../../rules/india-time.mjs";
+import { prepared } from "../db/prepared.mjs";
 
 const CALL_TIME_OUT = 10 * SECOND;
 // Longer than a call may take, so that no other instance picks up what is being asked about.
@@ -15,11 +16,18 @@ export const nextCheck = (now, createdAt) =>
   now + Math.min(Math.max(Math.round((now - createdAt) / 2), SHORTEST_WAIT), LONGEST_WAIT);
 
 /** Calls the processor, outside any transaction, and gives up even on an adapter that ignores its signal. */
-export function askProcessor(ctx, call, request) {
+export async function askProcessor(ctx, call, request) {
   const signal = AbortSignal.timeout(CALL_TIME_OUT);
+  const answer = ctx.processor[call](request, { signal });
   const gaveUp = new Promise((_, reject) => signal.addEventListener("abort", () => reject(signal.reason)));
-  return Promise.race([ctx.processor[call](request, { signal }), gaveUp]);
+  return Promise.race([answer, gaveUp]);
 }
+
+const selectDueFrom = (table) =>
+  prepared((db, arg) =>
+    db.selectFrom(table).selectAll().where("nextCheckAt", "<=", arg("now")).orderBy("nextCheckAt").limit(BATCH)
+  );
+const SELECT_DUE = { paymentAttempts: selectDueFrom("paymentAttempts"), refunds: selectDueFrom("refunds") };
 
 /** Runs `check(ctx, row)` on each row of a table that is due. One that fails is left for its next turn. */
 export async function checkDue(ctx, table, check) {
@@ -38,13 +46,7 @@ export async function checkDue(ctx, table, check) {
   }
 
   for (;;) {
-    const due = await ctx.db
-      .selectFrom(table)
-      .selectAll()
-      .where("nextCheckAt", "<=", now)
-      .orderBy("nextCheckAt")
-      .limit(BATCH)
-      .execute();
+    const due = await SELECT_DUE[table](ctx.db, { now });
     await Promise.all(due.map(claimAndCheck));
     if (due.length < BATCH) return;
   }

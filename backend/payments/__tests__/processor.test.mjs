@@ -33,7 +33,9 @@ async function startPaying(t, options) {
   return { world, trip, started, processor, reference, order };
 }
 
-const down = () => Promise.reject(new Error("The processor is down."));
+function down() {
+  throw new Error("The processor is down.");
+}
 
 test("a declined attempt leaves the payment pending, and a retry can pay it", async (t) => {
   const { world, trip, started, processor } = await startPaying(t);

@@ -1,14 +1,19 @@
 import { Card } from "@/components/card";
+import { Divider } from "@/components/layout";
+import { TripEnds } from "@/components/trip-ends";
+import { dayAndTime } from "@/locales/format";
 import { BillLines } from "./bill-lines";
 import { TollList } from "./toll-list";
 
-/** Why the sum is what it is. A sum that is simply the estimate needs no card. */
+/** Why the sum is what it is, and which trip it is for. */
 export function BillCard({ booking, bill }) {
-  if (bill.lines.length < 2) return null;
+  const { pickup, drop, endedAt } = booking;
   return (
     <Card>
       <BillLines bill={bill} />
       <TollList booking={booking} />
+      <Divider />
+      <TripEnds brief pickup={pickup} drop={drop} dropNote={endedAt && dayAndTime(endedAt)} />
     </Card>
   );
 }

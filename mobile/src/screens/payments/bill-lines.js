@@ -9,12 +9,7 @@ export function BillLines({ bill, totalLabel }) {
   return (
     <Column gap={space.close}>
       {bill.lines.map(({ kind, amount }) => (
-        <AmountLine
-          key={kind}
-          label={t(`payments.line.${kind}`)}
-          amount={amount}
-          tone={amount < 0 ? "good" : undefined}
-        />
+        <AmountLine key={kind} label={t(`payments.line.${kind}`)} amount={amount} />
       ))}
       {Boolean(totalLabel) && (
         <>

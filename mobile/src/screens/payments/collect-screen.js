@@ -9,7 +9,6 @@ import { useState } from "react";
 import { Button } from "@/components/button";
 import { confirm } from "@/components/confirm";
 import { Notice } from "@/components/notice";
-import { Pill } from "@/components/pill";
 import { Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { Text } from "@/components/text";
@@ -61,29 +60,22 @@ function Collect({ booking }) {
   const isDigital = payment ? payment.method !== "cash" : booking.paymentMethod === "digital";
   const showsQr = Boolean(payeeUpiId) && (isDigital || qrAskedFor);
   const collecting = useWrite((method) => confirmCollected(booking, method, bill.due));
-  const cash = { icon: Banknote, label: t("payments.collect.cashTaken"), onPress: () => collecting.run("cash") };
 
-  const footer = showsQr ? (
+  // A confirmation cannot be undone, so "Cash collected" keeps its place and no other button ever sits there.
+  const footer = (
     <>
-      <Button icon={Check} label={t("payments.collect.upiTaken")} onPress={() => collecting.run("upi")} />
-      <Button kind="secondary" {...cash} />
-    </>
-  ) : (
-    <>
-      <Button {...cash} />
-      {Boolean(payeeUpiId) && (
-        <Button
-          kind="secondary"
-          icon={QrCode}
-          label={t("payments.collect.showQr")}
-          onPress={() => setQrAskedFor(true)}
-        />
-      )}
+      {showsQr && <Button icon={Check} label={t("payments.collect.upiTaken")} onPress={() => collecting.run("upi")} />}
+      <Button
+        kind={showsQr ? "secondary" : "primary"}
+        icon={Banknote}
+        label={t("payments.collect.cashTaken")}
+        onPress={() => collecting.run("cash")}
+      />
     </>
   );
 
   return (
-    <Screen back title={t("payments.collect.title")} right={<NotPaid booking={booking} />} footer={footer}>
+    <Screen back title={t("payments.collect.title")} footer={footer}>
       {payment?.attempt === "checking" && <Notice tone="caution" message={t("payments.collect.online")} />}
       {showsQr ? (
         <AmountDue label={t("payments.collect.scan")} amount={bill.due} hint={t("payments.collect.checkOwnApp")}>
@@ -93,10 +85,20 @@ function Collect({ booking }) {
           </Text>
         </AmountDue>
       ) : (
-        <AmountDue label={t("payments.collect.cash")} amount={bill.due} />
+        <AmountDue icon={Banknote} tone="good" label={t("payments.collect.cash")} amount={bill.due}>
+          {Boolean(payeeUpiId) && (
+            <Button
+              kind="quiet"
+              icon={QrCode}
+              label={t("payments.collect.showQr")}
+              onPress={() => setQrAskedFor(true)}
+            />
+          )}
+        </AmountDue>
       )}
       <CapNotice booking={booking} bill={bill} />
       <BillCard booking={booking} bill={bill} />
+      <NotPaid booking={booking} />
     </Screen>
   );
 }
@@ -110,7 +112,6 @@ function NotPaid({ booking }) {
     goHome();
   });
   if (booking.status === "cancelled") return null;
-  if (booking.reportedUnpaid || booking.payment?.reported)
-    return <Pill tone="secondary" label={t("payments.reported")} />;
-  return <Pill tone="caution" icon={Flag} label={t("payments.collect.notPaid")} onPress={() => reporting.run()} />;
+  if (booking.reportedUnpaid || booking.payment?.reported) return <Notice message={t("payments.unpaid.reported")} />;
+  return <Button kind="quiet" icon={Flag} label={t("payments.collect.notPaid")} onPress={() => reporting.run()} />;
 }

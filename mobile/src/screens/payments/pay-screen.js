@@ -9,8 +9,6 @@ import { Button } from "@/components/button";
 import { confirm } from "@/components/confirm";
 import { Notice } from "@/components/notice";
 import { Screen } from "@/components/screen";
-import { Tile } from "@/components/tile";
-import { TripEnds } from "@/components/trip-ends";
 import { useText } from "@/locales";
 import { rupees } from "@/locales/format";
 import { startPayment } from "@/services/start-payment";
@@ -24,6 +22,8 @@ import { BookingGate } from "./booking-gate";
 import { FareApproval } from "./fare-approval";
 import { CheckingNotice, PaymentSheet } from "./payment-sheet";
 import { Receipt } from "./receipt";
+
+const LOOKS = { cash: { icon: Banknote, tone: "good" }, digital: { icon: QrCode } };
 
 /** The rider's Pay screen while the payment is pending, and its receipt from then on. */
 export function PayScreen() {
@@ -54,7 +54,7 @@ function RiderReceipt({ booking }) {
 
 function Pay({ booking }) {
   const t = useText();
-  const { payment, pickup, drop } = booking;
+  const { payment } = booking;
   const isFee = booking.status === "cancelled";
   const canPayDigitally = Boolean(booking.canPayOnline || (!isFee && booking.payeeUpiId));
   const way = isFee ? "fee" : payment.method === "cash" || !canPayDigitally ? "cash" : "digital";
@@ -65,11 +65,13 @@ function Pay({ booking }) {
       {hasAttemptFailed(payment) && (
         <Notice tone="danger" title={t("payments.pay.failedTitle")} message={t(`payments.pay.${payment.attempt}`)} />
       )}
-      <AmountDue label={t(`payments.pay.${way}`)} amount={payment.amount} hint={t(`payments.pay.${way}Hint`)} />
+      <AmountDue
+        {...(!payment.attempt && LOOKS[way])}
+        label={t(`payments.pay.${way}`)}
+        amount={payment.amount}
+        hint={t(`payments.pay.${way}Hint`)}
+      />
       {!booking.fareAwaitingApproval && <BillCard booking={booking} bill={billOf(booking)} />}
-      <Tile>
-        <TripEnds brief pickup={pickup} drop={drop} />
-      </Tile>
     </Screen>
   );
 }

@@ -2,11 +2,11 @@ import { clockTime, distance, fullDate, numberPlate, rupees } from "@/locales/fo
 
 /** What a receipt states besides its sums, as `[label, value]`. All of it is in the cached booking. */
 export function receiptFacts(t, { payment, driver, distanceKm, status }) {
-  const paidAt = t("common.time.when", { day: fullDate(payment.paidAt), time: clockTime(payment.paidAt) });
   const facts = {
     number: payment.receiptNo && String(payment.receiptNo),
     method: !payment.waived && t(`payments.method.${payment.method}`),
-    time: paidAt,
+    date: fullDate(payment.paidAt),
+    time: clockTime(payment.paidAt),
     distance: status === "completed" && distance(distanceKm),
     driver: driver?.name,
     vehicle: driver?.regNo && numberPlate(driver.regNo),

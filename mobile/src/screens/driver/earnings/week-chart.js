@@ -37,7 +37,7 @@ export function WeekChart({ days, chosen, onChoose }) {
               </View>
             </View>
             <Text size="small" tone={isChosen ? "primary" : "muted"} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {t("common.time.weekdays")[(index + 1) % 7]}
+              {t("payments.earnings.days")[index]}
             </Text>
           </Touchable>
         );

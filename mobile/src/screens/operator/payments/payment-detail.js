@@ -1,12 +1,13 @@
 import { router, useLocalSearchParams } from "expo-router";
 import Phone from "lucide-react-native/icons/phone";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { AmountLine } from "@/components/amount-line";
 import { Button, IconButton } from "@/components/button";
 import { Caption } from "@/components/caption";
 import { Card } from "@/components/card";
-import { Column, Divider } from "@/components/layout";
+import { Column, Divider, Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { Pill } from "@/components/pill";
 import { Awaiting } from "@/components/placeholder";
@@ -60,11 +61,19 @@ export function PaymentDetail({ id }) {
         />
       </Card>
       <WhereTheMoneyIs payment={payment} />
-      {Object.entries(ADJUSTMENTS)
-        .filter(([, { applies }]) => applies(payment))
-        .map(([name]) => (
-          <Button key={name} kind="secondary" label={t(`payments.adjust.${name}`)} onPress={() => setAdjusting(name)} />
-        ))}
+      <Row wrap>
+        {Object.keys(ADJUSTMENTS)
+          .filter((name) => ADJUSTMENTS[name].applies(payment))
+          .map((name) => (
+            <Button
+              key={name}
+              kind="secondary"
+              label={t(`payments.adjust.${name}`)}
+              onPress={() => setAdjusting(name)}
+              style={styles.action}
+            />
+          ))}
+      </Row>
       <History records={payment.records} />
       <Button
         kind="quiet"
@@ -126,3 +135,7 @@ function History({ records }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexShrink: 1 }
+});
