@@ -20,6 +20,12 @@ export async function recordDriverEvent(ctx, driverId, kind, { items = [], ...de
     .execute();
 }
 
+const eventOf = (row) => ({
+  ...Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)),
+  items: JSON.parse(row.items),
+  createdAt: iso(row.createdAt)
+});
+
 export async function historyOf(ctx, driverId, cursor) {
   const events = ctx.db
     .selectFrom("driverEvents")
@@ -28,5 +34,5 @@ export async function historyOf(ctx, driverId, cursor) {
     .select(["users.name as operatorName", "users.phone as operatorPhone"])
     .where("driverId", "=", driverId);
   const { rows, next } = await pageOf(events, { by: ["driverEvents.id"], direction: "desc", cursor });
-  return { items: rows.map((row) => ({ ...row, items: JSON.parse(row.items), createdAt: iso(row.createdAt) })), next };
+  return { items: rows.map(eventOf), next };
 }
