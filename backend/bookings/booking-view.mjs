@@ -38,7 +38,8 @@ async function driverOf(row, user, position, now) {
     regNo: row.regNo ?? undefined,
     verified: row.driverStatus === "approved" && now < (row.papersLapseAt ?? Infinity),
     ratingAvg: ratingAvgOf(row),
-    phone: user.role === "driver" ? undefined : await contactNumber(row, "driver"),
+    phone: user.role === "rider" ? await contactNumber(row, "driver") : undefined,
+    ...(user.role === "operator" && { phone: row.driverPhone }),
     ...(isFollowed && whereabouts(row, position))
   };
 }
