@@ -2,16 +2,14 @@ import fs from "node:fs";
 import path from "node:path";
 import { ensureInstalled } from "./install.mjs";
 import { findPostgres, startPostgres } from "./postgres.mjs";
-import { announce, EXPO_ALONE, MOBILE, node, ROOT, run } from "./shell.mjs";
+import { announce, EXPO_ALONE, MOBILE, node, ROOT, run, together } from "./shell.mjs";
 import { ensureWebBuild } from "./web-build.mjs";
 
 const NO_POSTGRES = `These tests need PostgreSQL. Install its server (Debian: apt install postgresql; macOS: brew install
 postgresql), or set TEST_DATABASE_URL to a server where they may create databases. \`npm test\` needs only Node.`;
 
-export async function installEverything() {
-  await ensureInstalled(ROOT, { dev: true });
-  await ensureInstalled(MOBILE, { dev: true });
-}
+export const installEverything = () =>
+  together(...[ROOT, MOBILE].map((folder) => ensureInstalled(folder, { dev: true })));
 
 // Node 20 takes no globs, and left to itself would also run the Jest files.
 function nodeTests(folders, env) {

@@ -21,7 +21,13 @@ export async function run(program, args, { cwd = ROOT, env, stdio = "inherit" } 
   // On Windows npm is a batch file, which only a shell can start.
   const shell = program === "npm" && process.platform === "win32";
   const [status] = await once(spawn(program, args, { cwd, env: { ...process.env, ...env }, stdio, shell }), "exit");
-  if (status !== 0) throw new Error(`Failed: ${[path.basename(program), ...args].join(" ").slice(0, 100)}`);
+  if (status !== 0) throw new Error("Stopped: a step above failed.");
+}
+
+/** Runs steps side by side. A failure waits for the others, so that none is left running. */
+export async function together(...steps) {
+  await Promise.allSettled(steps);
+  await Promise.all(steps);
 }
 
 /** For steps that only prepare: their output goes to stderr, which leaves stdout to the command itself. */

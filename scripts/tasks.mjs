@@ -4,7 +4,7 @@ import os from "node:os";
 import path from "node:path";
 import { installEverything, lint, testEverything, testWithNodeAlone } from "./checks.mjs";
 import { ensureInstalled } from "./install.mjs";
-import { announce, expo, fail, MOBILE, node, ROOT } from "./shell.mjs";
+import { announce, expo, fail, MOBILE, node, ROOT, together } from "./shell.mjs";
 import { ensureWebBuild } from "./web-build.mjs";
 
 const [task, ...args] = process.argv.slice(2);
@@ -20,8 +20,7 @@ async function demoOnPhone() {
     .flat()
     .find(({ family, internal }) => family === "IPv4" && !internal) ?? { address: "" };
   if (!address) throw new Error("This computer is on no network. Join the phone's Wi-Fi first.");
-  await ensureInstalled(ROOT);
-  await ensureWebBuild();
+  await together(ensureInstalled(ROOT), ensureWebBuild());
   await ensureInstalled(MOBILE);
   const { readAddress } = await import("../backend/config.mjs");
   const apiUrl = process.env.API_URL ?? `http://${address}:${readAddress().port}`;
@@ -33,8 +32,7 @@ async function demoOnPhone() {
 
 const TASKS = {
   async start() {
-    await ensureInstalled(ROOT);
-    await ensureWebBuild();
+    await together(ensureInstalled(ROOT), ensureWebBuild());
     await runCommand("demo");
   },
   async fake() {
