@@ -18,12 +18,11 @@ async function choose(page, name) {
 
 test("an advance booking is followed to its end in the demo", async ({ world, open }) => {
   const { page, rider } = await openSetup({ world, open });
-  const statusOf = async () => (await bookingsOf(rider))[0].status;
   await option(page, "Schedule").click();
   await option(page, "Tomorrow morning").click();
   await button(page, "Set this time").click();
   await button(page, /^Continue with/).click();
-  await button(page, /^Book for/).click();
+  await button(page, /^Book for ₹/).click();
   await see(page, "We start looking for a driver");
 
   await withControls(page, async () => {
@@ -34,8 +33,11 @@ test("an advance booking is followed to its end in the demo", async ({ world, op
     await expect(button(page, "To my pickup time")).toBeHidden();
   });
   await tab(page, "Home").click();
-  await expect.poll(statusOf, { timeout: 150_000 }).toBe("completed");
-  await see(page, /Receipt|Pay/);
+  await see(page, "Simulated Driver");
+  // The trip would play by itself; the test only hurries it.
+  const hurry = () => world.advance(30_000).then(() => bookingsOf(rider));
+  await expect.poll(hurry).toMatchObject([{ status: "completed", payment: { status: "paid" } }]);
+  await expect(heading(page, "Receipt")).toBeVisible();
 });
 
 test("the controls turn the network and the simulated driver off, and skip to No driver found", async ({
@@ -48,13 +50,13 @@ test("the controls turn the network and the simulated driver off, and skip to No
     await choose(page, "Off");
   });
   await button(page, /^Continue with/).click();
-  await button(page, /^Book for/).click();
+  await button(page, /^Book for ₹/).click();
   await see(page, OFFLINE);
   await withControls(page, () => choose(page, "On"));
   await expect(text(page, OFFLINE)).toBeHidden();
   await see(page, "We are asking drivers near you.");
 
   await withControls(page, () => button(page, "+3 min").click());
-  await expect(heading(page, "No driver found").first()).toBeVisible();
+  await see(page, "No driver nearby is free");
   expect(await bookingsOf(rider)).toMatchObject([{ status: "no_driver" }]);
 });

@@ -93,7 +93,7 @@ test("a place saved in Profile is booked from home in three taps", async ({ worl
 
   await button(page, "Hospital").click();
   await button(page, /^Continue with/).click();
-  await button(page, /^Book for/).click();
+  await button(page, /^Book for ₹/).click();
   await expect.poll(() => bookingsOf(rider)).toMatchObject([{ drop: { text: expect.stringContaining("Zaidpur") } }]);
 });
 

@@ -27,6 +27,8 @@ test("SOS dials 112, alerts the operator, and shares a link that follows the car
   expect(shared).toMatch(/^I need help.*Test Driver, vehicle UP 41 AT \d{4}.*q=26\.60000,81\.36000/s);
   const family = await open(null);
   await family.goto(shared.split(" ").at(-1));
+  await family.getByRole("link", { name: "Stop updating by itself" }).click();
+  await expect(family.getByRole("link", { name: "Update again" })).toBeVisible();
   await expect(heading(family, /The trip is under way/)).toBeVisible();
   await see(family, booking.driver.regNo);
   await snap(family, "shared-page");

@@ -1,8 +1,8 @@
 import { bookingAction } from "../bookings/booking-action.mjs";
 import { PUBLIC, read, write } from "../http/routes.mjs";
-import { object, string } from "../http/schemas.mjs";
+import { boolean, object, string } from "../http/schemas.mjs";
 import { findSharedTrip, shareTrip } from "./share-links.mjs";
-import { ENDED_PAGE, PAGE_HEADERS, tripPage } from "./share-page.mjs";
+import { ENDED_PAGE, tripPage } from "./share-page.mjs";
 import { raiseSos } from "./sos.mjs";
 
 export async function safetyRoutes(app) {
@@ -23,11 +23,13 @@ export async function safetyRoutes(app) {
   read(app, "/t/:token", {
     summary: "The page of a shared trip",
     roles: PUBLIC,
+    query: object({}, { paused: boolean }),
     reply: null,
-    answer: async (ctx, { params }, reply) => {
+    answer: async (ctx, { params, query }, reply) => {
       const booking = await findSharedTrip(ctx, params.token);
-      reply.code(booking ? 200 : 404).headers(PAGE_HEADERS);
-      return booking ? tripPage(booking, ctx.now()) : ENDED_PAGE;
+      const { status, headers, html } = booking ? tripPage(booking, ctx.now(), query.paused) : ENDED_PAGE;
+      reply.code(status).headers(headers);
+      return html;
     }
   });
 }

@@ -5,7 +5,7 @@ import { instantOf, MINUTE } from "../../rules/india-time.mjs";
 
 const REFRESH_SEC = 15;
 
-export const PAGE_HEADERS = {
+const HEADERS = {
   "content-type": "text/html; charset=utf-8",
   "content-security-policy": "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'none'",
   "cache-control": "no-store",
@@ -29,16 +29,20 @@ main{display:grid;gap:12px;overflow-wrap:anywhere}h1{margin:0;font-size:24px}p,d
 small{display:block;font-size:14px;font-weight:400}dt,h1 small,p{color:#C8D1EA}dt{font-size:14px}dd+dt{margin-top:8px}
 section{padding:16px;border:1px solid #2A3556;border-radius:18px;background:#131B30}svg{display:block;width:100%}
 a{display:block;padding:8px;border-radius:12px;background:#3558DC;color:#fff;font-weight:700;text-align:center;text-decoration:none}
-a.help{border:1px solid #FF6B8A;background:none;color:#FF6B8A}`;
+a.help{border:1px solid #FF6B8A;background:none;color:#FF6B8A}a.plain{background:none;color:#00E5FF}`;
+
+const CAR_SHAPE = "M-5-6h10l3 6v7h-3V5H-5v2h-3V0zM-4-4l-2 4h12l-2-4z";
+const [PICKUP_COLOUR, DROP_COLOUR] = ["#33E7A8", "#00E5FF"];
 
 const inBoth = ([hindi, english]) => `${hindi}<small lang="en">${english}</small>`;
 
-const fact = ([hindi, english], value) =>
-  value ? `<dt>${hindi} · <span lang="en">${english}</span></dt><dd>${escapeHtml(value)}</dd>` : "";
+const dot = (colour) => `<span style="color:${colour}" aria-hidden="true">● </span>`;
 
-const page = (heading, body, { refreshes } = {}) => `<!doctype html><html lang="hi"><meta charset="utf-8">
+const fact = ([hindi, english], value, mark = "") =>
+  value ? `<dt>${hindi} · <span lang="en">${english}</span></dt><dd>${mark}${escapeHtml(value)}</dd>` : "";
+
+const htmlOf = (heading, body) => `<!doctype html><html lang="hi"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
-${refreshes ? `<meta http-equiv="refresh" content="${REFRESH_SEC}">` : ""}
 <title>गाँव टैक्सी · Gaon Taxi</title><style>${STYLE}</style><main><h1>${inBoth(heading)}</h1>${body}</main></html>`;
 
 /** The pickup, the drop and the car to scale, north up. */
@@ -54,8 +58,8 @@ function sketch(pickup, drop, car) {
   const [x, y] = [placed(xs, width), placed(ys, height)];
   return `<svg viewBox="0 0 ${width} ${height}" aria-hidden="true">
 <path d="M${x[0]} ${y[0]}L${x[1]} ${y[1]}" stroke="#8C99BA" stroke-width="2" stroke-dasharray="3 5"/>
-<circle cx="${x[0]}" cy="${y[0]}" r="6" fill="#33E7A8"/><circle cx="${x[1]}" cy="${y[1]}" r="6" fill="#00E5FF"/>
-<text x="${x[2]}" y="${y[2] + 7}" font-size="22" text-anchor="middle">🚕</text></svg>`;
+<circle cx="${x[0]}" cy="${y[0]}" r="6" fill="${PICKUP_COLOUR}"/><circle cx="${x[1]}" cy="${y[1]}" r="6" fill="${DROP_COLOUR}"/>
+<g transform="translate(${x[2]} ${y[2]})"><circle r="14" fill="#FFD166"/><path d="${CAR_SHAPE}" fill="#070B14"/></g></svg>`;
 }
 
 function whereabouts({ pickup, drop, driver }, now) {
@@ -70,23 +74,38 @@ function whereabouts({ pickup, drop, driver }, now) {
 <a href="${mapUrl}">${inBoth(["गाड़ी को नक्शे पर देखें", "See the car on a map"])}</a>`;
 }
 
+// A reload sends a screen reader back to the top, so it can be turned off.
+const UPDATE_SWITCHES = {
+  stop: `<a class="plain" href="?paused=true">${inBoth(["अपने आप ताज़ा होना रोकें", "Stop updating by itself"])}</a>`,
+  resume: `<a class="plain" href="?">${inBoth(["ताज़ा जानकारी देखें", "Update again"])}</a>`
+};
+
 /** Shows only what is named here: never a phone number, the rider's name, the note or the start code. */
-export function tripPage(booking, now) {
+export function tripPage(booking, now, paused) {
   const facts = [
     fact(["गाड़ी", "Vehicle"], booking.driver?.regNo),
     fact(["ड्राइवर", "Driver"], booking.driver?.name),
-    fact(["कहाँ से", "From"], booking.pickup.text),
-    fact(["कहाँ तक", "To"], booking.drop.text)
+    fact(["कहाँ से", "From"], booking.pickup.text, dot(PICKUP_COLOUR)),
+    fact(["कहाँ तक", "To"], booking.drop.text, dot(DROP_COLOUR))
   ];
   const body = `<section><dl>${facts.join("")}</dl></section>${whereabouts(booking, now)}
 <a class="help" href="tel:112">${inBoth(["मदद के लिए 112 पर कॉल करें", "Call 112 for help"])}</a>`;
-  return page(STATUSES[booking.status], body, { refreshes: !isFinished(booking) });
+  const isLive = !isFinished(booking);
+  return {
+    status: 200,
+    headers: { ...HEADERS, ...(isLive && !paused && { refresh: REFRESH_SEC }) },
+    html: htmlOf(STATUSES[booking.status], isLive ? body + UPDATE_SWITCHES[paused ? "resume" : "stop"] : body)
+  };
 }
 
-export const ENDED_PAGE = page(
-  ["यह लिंक अब काम नहीं करता", "This link no longer works"],
-  `<p>${inBoth([
-    "यात्रा के कुछ देर बाद लिंक बंद हो जाता है। जिन्होंने इसे भेजा, उन्हें फ़ोन करें।",
-    "A link stops soon after its trip. Call the person who sent it."
-  ])}</p>`
-);
+export const ENDED_PAGE = {
+  status: 404,
+  headers: HEADERS,
+  html: htmlOf(
+    ["यह लिंक अब काम नहीं करता", "This link no longer works"],
+    `<p>${inBoth([
+      "यात्रा के कुछ देर बाद लिंक बंद हो जाता है। जिन्होंने इसे भेजा, उन्हें फ़ोन करें।",
+      "A link stops soon after its trip. Call the person who sent it."
+    ])}</p>`
+  )
+};

@@ -7,7 +7,7 @@ import { startWorld } from "../../testing/world.mjs";
 
 async function share(world, { rider, booking }) {
   const { url } = await rider.post(`/bookings/${booking.id}/share`);
-  return { url, open: () => world.anonymous.send("GET", new URL(url).pathname) };
+  return { url, open: (query = "") => world.anonymous.send("GET", new URL(url).pathname + query) };
 }
 
 test("the page needs no sign-in or script, and follows the car in both languages", async (t) => {
@@ -22,8 +22,10 @@ test("the page needs no sign-in or script, and follows the car in both languages
   assert.match(page.headers["content-type"], /^text\/html/);
   assert.equal(page.headers["referrer-policy"], "no-referrer");
   const expected = [trip.booking.driver.regNo, "Test Driver", "यात्रा चल रही है", "under way", "q=26.60000,81.36000"];
-  for (const words of [...expected, 'http-equiv="refresh"']) assert.ok(page.body.includes(words), words);
+  for (const words of expected) assert.ok(page.body.includes(words), words);
   assert.doesNotMatch(page.body, /<script|NaN|undefined/);
+  assert.equal(page.headers.refresh, "15");
+  assert.equal((await link.open("?paused=true")).headers.refresh, undefined);
 
   await trip.driver.moveTo({ lat: 26.7, lng: 81.4 });
   await world.advance(3 * MINUTE);
@@ -58,9 +60,10 @@ test("the car is hidden when the trip ends, and the link stops an hour later", a
   await trip.driver.moveTo(northOfPickup(30));
 
   await world.advance(HOUR - 1);
-  const { body } = await link.open();
+  const { body, headers } = await link.open();
   assert.match(body, /The trip has ended/);
-  assert.doesNotMatch(body, /maps\.google|refresh/);
+  assert.doesNotMatch(body, /maps\.google/);
+  assert.equal(headers.refresh, undefined);
 
   await world.advance(1);
   const ended = await link.open();

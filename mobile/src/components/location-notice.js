@@ -2,6 +2,7 @@ import { translate } from "@/locales";
 import { hasLocationPermission } from "@/services/location";
 import { getKept, keepCopy } from "@/state/kept";
 import { useSession } from "@/state/session";
+import { BulletList } from "./bullet-list";
 import { confirm } from "./confirm";
 
 const AGREED = "locationNoticeAgreed";
@@ -13,7 +14,7 @@ export async function agreeToLocation() {
   const items = [...translate(`profile.privacy.${section}.items`), translate("profile.locationNotice.kept")];
   const agreed = await confirm({
     title: translate(`profile.privacy.${section}.title`),
-    message: items.map((item) => `•  ${item}`).join("\n"),
+    content: <BulletList items={items} />,
     confirmLabel: translate("profile.locationNotice.agree"),
     cancelLabel: translate("profile.notNow")
   });

@@ -39,7 +39,7 @@ export const operator = {
     title: "Booking",
     note: "Note: %{note}",
     call: "Call %{name}",
-    lastSeen: "Last position: %{ago}",
+    lastSeen: "Last position, %{ago}: %{at}",
     replaced: "The driver fell away, so this trip goes on as a new booking.",
     openReplacement: "Open the new booking",
     openEarlier: "See the earlier driver's booking",

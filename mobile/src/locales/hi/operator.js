@@ -39,7 +39,7 @@ export const operator = {
     title: "बुकिंग",
     note: "नोट: %{note}",
     call: "%{name} को कॉल करें",
-    lastSeen: "आखिरी लोकेशन: %{ago}",
+    lastSeen: "आखिरी लोकेशन, %{ago}: %{at}",
     replaced: "ड्राइवर हट गया, इसलिए यह यात्रा नई बुकिंग में जारी है।",
     openReplacement: "नई बुकिंग खोलें",
     openEarlier: "पिछले ड्राइवर वाली बुकिंग देखें",

@@ -3,9 +3,8 @@ import Car from "lucide-react-native/icons/car";
 import Eye from "lucide-react-native/icons/eye";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { StyleSheet } from "react-native";
+import { BulletList } from "@/components/bullet-list";
 import { Card } from "@/components/card";
-import { Column, Row } from "@/components/layout";
 import { Screen } from "@/components/screen";
 import { Text } from "@/components/text";
 import { space } from "@/design/tokens";
@@ -27,16 +26,7 @@ export function PrivacyScreen() {
     <Screen back title={t("profile.links.privacy.title")}>
       {SECTIONS.filter(({ hiddenFrom }) => hiddenFrom !== role).map(({ name, icon }) => (
         <Card key={name} icon={icon} title={t(`profile.privacy.${name}.title`)} gap={space.close}>
-          {t(`profile.privacy.${name}.items`).map((item) => (
-            <Row key={item} style={styles.item}>
-              <Text aria-hidden tone="accent">
-                •
-              </Text>
-              <Column grow>
-                <Text tone="secondary">{item}</Text>
-              </Column>
-            </Row>
-          ))}
+          <BulletList items={t(`profile.privacy.${name}.items`)} />
         </Card>
       ))}
       <Text size="small" tone="muted">
@@ -45,7 +35,3 @@ export function PrivacyScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { alignItems: "flex-start" }
-});

@@ -1,7 +1,7 @@
 import { translate } from "@/locales";
 import { numberPlate, shortPlace } from "@/locales/format";
 
-const coordinates = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
+export const coordinates = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
 
 /** What a rider sends to family. It is whole without the link, which needs the network. */
 export function tripMessage({ booking: { pickup, drop, driver }, position, url, urgent }) {

@@ -32,7 +32,7 @@ export function BookingActions({ booking, onOpen }) {
       reasonLabel: canReassign ? t("operator.actions.reason") : undefined
     });
     if (!answer) return;
-    const body = { driverId: userId, reason: canReassign ? answer : undefined };
+    const body = { driverId: userId, ...(canReassign ? { reason: answer } : { ifUnassigned: true }) };
     const assigned = await action.run("assign", body);
     if (!assigned) return;
     showMessage(t("operator.actions.assigned", { name }));

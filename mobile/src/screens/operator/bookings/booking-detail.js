@@ -16,6 +16,7 @@ import { useText } from "@/locales";
 import { distance, numberPlate, timeAgo } from "@/locales/format";
 import { useBookingTag } from "@/services/crash-reports";
 import { dial } from "@/services/links";
+import { coordinates } from "@/screens/safety/trip-message";
 import { useBookingHistory, useOperatorBooking } from "@/state/operator-bookings";
 import { useServerNow } from "@/state/use-server-now";
 import { BookingActions, ReviewButton } from "./booking-actions";
@@ -64,7 +65,7 @@ function Loaded({ booking, onOpen }) {
 
 function TripCard({ booking }) {
   const t = useText();
-  const terms = [carAndParty(booking), distance(booking.distanceKm), t(`common.method.${booking.paymentMethod}`)];
+  const terms = [distance(booking.distanceKm), t(`common.method.${booking.paymentMethod}`)];
   return (
     <Card gap={space.close}>
       <Row wrap style={styles.apart}>
@@ -73,6 +74,7 @@ function TripCard({ booking }) {
       </Row>
       <TripEnds pickup={booking.pickup} drop={booking.drop} />
       <Divider />
+      <Text tone="secondary">{carAndParty(booking)}</Text>
       <AmountLine label={terms.join(" · ")} amount={booking.fareFinal ?? booking.fareEstimate} />
       {Boolean(booking.note) && (
         <Text size="small" tone="secondary">
@@ -94,13 +96,13 @@ function People({ booking: { rider, passengerName, passengerPhone, driver } }) {
     <Card>
       {people.map(({ role, name, phone, regNo }) => {
         const roleName = t(`operator.roles.${role}`);
-        const details = [name && roleName, phone && formatPhone(phone), regNo && numberPlate(regNo)];
+        const details = [name && roleName, phone && formatPhone(phone)].filter(Boolean).join(" · ");
         const label = t("operator.booking.call", { name: name ?? roleName });
         return (
           <Caption
             key={role}
             title={name ?? roleName}
-            subtitle={details.filter(Boolean).join(" · ")}
+            subtitle={regNo ? `${details}\n${numberPlate(regNo)}` : details}
             right={phone && <IconButton icon={Phone} tone="accent" label={label} onPress={() => dial(phone)} />}
           />
         );
@@ -115,8 +117,8 @@ function Whereabouts({ booking: { status, pickup, drop, driver } }) {
   return (
     <>
       <TripMap pickup={pickup} drop={status === "in_progress" ? drop : undefined} driver={driver} style={styles.map} />
-      <Text size="small" tone="muted">
-        {t("operator.booking.lastSeen", { ago: timeAgo(driver.lastSeenAt, now) })}
+      <Text selectable size="small" tone="muted">
+        {t("operator.booking.lastSeen", { at: coordinates(driver), ago: timeAgo(driver.lastSeenAt, now) })}
       </Text>
     </>
   );

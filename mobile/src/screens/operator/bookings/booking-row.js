@@ -1,4 +1,5 @@
-import { instantOf } from "@rules/india-time.mjs";
+import { StyleSheet } from "react-native";
+import { HOUR, instantOf } from "@rules/india-time.mjs";
 import { BookingStatus } from "@/components/booking-status";
 import { Row } from "@/components/layout";
 import { Pill } from "@/components/pill";
@@ -12,6 +13,7 @@ import { useServerNow } from "@/state/use-server-now";
 import { flagLook } from "./flags";
 
 const TICK_MS = 10_000;
+const MINUTES_MATTER_WITHIN = 2 * HOUR;
 
 export const pickupTime = (booking) => dayAndTime(booking.scheduledAt ?? booking.createdAt);
 
@@ -26,7 +28,8 @@ export function Standing({ booking }) {
   const t = useText();
   const now = useServerNow(TICK_MS);
   if (booking.status !== "requested" || !booking.scheduledAt) return <BookingStatus booking={booking} />;
-  const left = duration(instantOf(booking.scheduledAt) - now);
+  const ms = instantOf(booking.scheduledAt) - now;
+  const left = duration(ms < MINUTES_MATTER_WITHIN ? ms : ms - (ms % HOUR));
   return <Pill tone="violet" label={t("operator.bookings.timeLeft", { left })} />;
 }
 
@@ -34,8 +37,8 @@ export function BookingRow({ booking, selected, onPress }) {
   const t = useText();
   const details = [carAndParty(booking), rupees(booking.fareFinal ?? booking.fareEstimate), booking.driver?.name];
   return (
-    <Tile selected={selected} onPress={onPress} style={{ paddingVertical: space.block }}>
-      <Row wrap style={{ justifyContent: "space-between" }}>
+    <Tile selected={selected} onPress={onPress} style={styles.tile}>
+      <Row wrap style={styles.apart}>
         <Text bold>{pickupTime(booking)}</Text>
         <Standing booking={booking} />
       </Row>
@@ -53,3 +56,8 @@ export function BookingRow({ booking, selected, onPress }) {
     </Tile>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { paddingVertical: space.block },
+  apart: { justifyContent: "space-between" }
+});

@@ -1,6 +1,7 @@
 import Phone from "lucide-react-native/icons/phone";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { TEXT_LIMITS } from "@rules/text-limits.mjs";
 import { Button } from "@/components/button";
 import { Field } from "@/components/field";
@@ -84,7 +85,7 @@ function Suitable({ driver, busy, onChoose }) {
       title={ratingAvg ? `${name}  ★ ${ratingAvg.toFixed(1)}` : name}
       subtitle={`${numberPlate(driver.regNo)}\n${whereabouts}`}
       right={<Pill {...duty} />}
-      style={{ paddingVertical: space.block }}
+      style={styles.tile}
     >
       <Row even>
         <Button
@@ -104,3 +105,7 @@ function Suitable({ driver, busy, onChoose }) {
     </Tile>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { paddingVertical: space.block }
+});
