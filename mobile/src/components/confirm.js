@@ -26,7 +26,7 @@ export function ConfirmHost() {
   return question && <Question key={asked} {...question} answer={answer} />;
 }
 
-function Question({ title, message, confirmLabel, cancelLabel, danger, reasonLabel, answer }) {
+function Question({ title, message, content, confirmLabel, cancelLabel, danger, reasonLabel, answer }) {
   const t = useText();
   const [reason, setReason] = useState("");
   const [tried, setTried] = useState(false);
@@ -45,6 +45,7 @@ function Question({ title, message, confirmLabel, cancelLabel, danger, reasonLab
         </>
       }
     >
+      {content}
       {Boolean(reasonLabel) && (
         <Field
           multiline

@@ -3,20 +3,27 @@ import { corner, palette, size, space } from "@/design/tokens";
 import { Column } from "./layout";
 import { Heading, Text } from "./text";
 
-/** A question that must be answered first. Mount it to show it; `actions` are its buttons. */
+const PADDING = 20;
+
+/** A question that must be answered first. Mount it to show it; `actions` are its buttons, which stay in view. */
 export function Dialog({ title, message, actions, onClose, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.panel}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            style={styles.body}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Heading size="title">{title}</Heading>
             {Boolean(message) && <Text tone="secondary">{message}</Text>}
             {children}
-            <Column gap={space.close} style={styles.actions}>
-              {actions}
-            </Column>
           </ScrollView>
+          <Column gap={space.close} style={styles.actions}>
+            {actions}
+          </Column>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -34,6 +41,7 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.raised
   },
-  content: { gap: space.block, padding: space.gutter + space.tight },
-  actions: { marginTop: space.tight }
+  body: { outlineWidth: 0, outlineStyle: "solid" },
+  content: { gap: space.block, padding: PADDING, paddingBottom: space.close },
+  actions: { padding: PADDING, paddingTop: space.close }
 });

@@ -5,7 +5,7 @@ import { palette, space } from "@/design/tokens";
 /** Children side by side. With `even` they share the width and the height equally. */
 export function Row({ gap = space.close, even, wrap, style, children, ...props }) {
   return (
-    <View {...props} style={[styles.row, even && styles.even, wrap && styles.wrap, { gap }, style]}>
+    <View {...props} style={[styles.row, even && styles.even, wrap && styles.wrap, gap > 0 && { gap }, style]}>
       {even
         ? Children.toArray(children).map((child) => (
             <View key={child.key} style={styles.share}>

@@ -26,7 +26,7 @@ export function Pill({ label, icon, tone = "accent", onPress, ...props }) {
 /** A row of filters, of which one is chosen. It scrolls sideways, or with `wrap` runs onto more lines. */
 export function Chips({ label, options, value, onChange, wrap }) {
   const chips = (
-    <Row wrap={wrap} role="radiogroup" aria-label={label} style={styles.chips}>
+    <Row wrap={wrap} gap={0} role="radiogroup" aria-label={label} style={styles.chips}>
       {options.map((option) => (
         <Pill
           key={option.value}
@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   pill: { flexShrink: 1, minHeight: 32, paddingHorizontal: space.block, paddingVertical: 2, borderRadius: corner.card },
   label: { flexShrink: 1 },
   target: { minHeight: size.target, maxWidth: "100%", flexDirection: "row", alignItems: "center" },
-  chips: { rowGap: 0 },
+  chips: { columnGap: space.close },
   strip: { flexGrow: 0, flexShrink: 0 }
 });

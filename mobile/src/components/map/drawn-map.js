@@ -14,10 +14,10 @@ const GLIDE_MS = 900;
 const gridOrigin = (view) => ({ lat: Math.round(view.lat), lng: Math.round(view.lng) });
 
 /** The map without tiles: markers, the straight line, a scale and the places around, at their true positions. */
-export function DrawnMap({ view, frame, markers, line, places }) {
+export function DrawnMap({ view, frame, markers, line, places, hasControls }) {
   const at = (point) => project(point, view, frame);
   const scale = scaleBar(view);
-  const labels = placeLabels(places, markers, view, frame);
+  const labels = placeLabels(places, markers, view, frame, hasControls);
   const [from, to] = line?.map(at) ?? [];
   return (
     <View aria-hidden style={styles.ground}>

@@ -19,7 +19,7 @@ export function MapFrame({ viewFor, markers, line, places, onMove, style, childr
   return (
     <View testID="map" onLayout={measure} style={[styles.frame, style]}>
       {view && <TileMap {...content} onLoaded={() => setHasTiles(true)} onMove={onMove} />}
-      {view && !hasTiles && <DrawnMap {...content} places={places} />}
+      {view && !hasTiles && <DrawnMap {...content} places={places} hasControls={Boolean(children)} />}
       {view && !hasTiles && onMove && <DragArea onMove={onMove} />}
       {children}
     </View>

@@ -7,12 +7,13 @@ const LETTER_PX = 7.5;
 
 const overlap = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
-/** The places whose names fit on the map, bigger ones first, clear of each other, the markers and the scale. */
-export function placeLabels(places, markers, view, frame) {
+/** The places whose names fit on the map, bigger ones first, clear of each other, the markers, the scale and any controls. */
+export function placeLabels(places, markers, view, frame, hasControls) {
   const taken = markers
     .map((marker) => project(marker, view, frame))
     .map(({ x, y }) => ({ left: x - 52, right: x + 52, top: y - 42, bottom: y + 42 }));
   taken.push({ left: 0, right: 130, top: frame.height - 34, bottom: frame.height });
+  if (hasControls) taken.push({ left: 0, right: frame.width, top: 0, bottom: 56 });
 
   const labels = [];
   for (const place of [...places].sort((a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind))) {

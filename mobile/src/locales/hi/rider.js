@@ -117,7 +117,7 @@ export const rider = {
     coming: "ड्राइवर आ रहे हैं",
     pickupAt: "गाड़ी %{time} आएगी",
     arrived: "गाड़ी आ गई है",
-    toGo: "%{eta} का रास्ता बाकी",
+    toGo: "%{eta} बाकी",
     seen: "%{ago} यहाँ थे",
     notSeen: "लोकेशन अभी नहीं मिली",
     driver: "ड्राइवर",

@@ -72,7 +72,7 @@ export function PickupMap() {
         />
       </Row>
       {Boolean(problem) && (
-        <Text center role="alert" size="small" tone="caution" style={styles.raised}>
+        <Text center role="alert" size="small" tone="caution" style={[styles.raised, styles.problem]}>
           {problem}
         </Text>
       )}
@@ -84,7 +84,8 @@ const styles = StyleSheet.create({
   asking: { flexGrow: 1, justifyContent: "center" },
   middle: { justifyContent: "center" },
   map: { minHeight: 220 },
-  controls: { position: "absolute", right: space.close, bottom: space.close },
+  controls: { position: "absolute", right: space.close, top: space.close },
+  problem: { marginTop: "auto", padding: space.close },
   raised: { backgroundColor: palette.raised },
   change: {
     minHeight: size.target,

@@ -34,7 +34,7 @@ export function DriverCard({ booking: { id, driver, vehicleClass } }) {
 
 const styles = StyleSheet.create({
   portrait: { width: size.button, height: size.button, borderRadius: corner.round },
-  lower: { justifyContent: "space-between", rowGap: 0 },
+  lower: { justifyContent: "space-between" },
   // Black on yellow, as a taxi's plate is.
   plate: {
     top: 0,

@@ -37,6 +37,8 @@ export function LiveTrip({ booking }) {
     (now) => Boolean(driver.lastSeenAt) && now - instantOf(driver.lastSeenAt) < OLD_POSITION
   );
   const isAhead = useAtServerTime((now) => instantOf(scheduledAt) - now > (driver.etaMin ?? 0) * MINUTE);
+  // Once the car is here, its plate and the code matter more than the map.
+  const map = <TripMap pickup={pickup} drop={isRiding ? drop : undefined} driver={driver} style={styles.map} />;
   return (
     <Screen
       back
@@ -47,10 +49,11 @@ export function LiveTrip({ booking }) {
     >
       <FareApproval booking={booking} />
       <DriverLate booking={booking} />
-      <TripMap pickup={pickup} drop={isRiding ? drop : undefined} driver={driver} style={styles.map} />
+      {status !== "arrived" && map}
       <DriverCard booking={booking} />
       {!isRiding && <StartCode booking={booking} />}
       <TripCharges booking={booking} />
+      {status === "arrived" && map}
       <TripSummary booking={booking} />
     </Screen>
   );
