@@ -79,6 +79,7 @@ export function createActionQueue({ types, storage, transport, listener, now, ne
     const photoUrls = await uploadPhotos(action, knownPhotos);
     const ageMs = Math.max(0, Math.round(now() - action.createdAt));
     const request = types[action.type].request?.(action.payload, { photoUrls, ageMs });
+    assertOpen();
     await settle(action, request && (await transport.send({ ...request, clientRequestId: action.id })));
   }
 

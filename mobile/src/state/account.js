@@ -1,6 +1,7 @@
 import { api, setApiSession } from "@/services/api";
 import { useClock } from "@/services/clock";
 import { setReminders } from "@/services/local-notifications";
+import { erasePhotosOf } from "@/services/photo-files";
 import { sessionVault } from "@/services/session-vault";
 import { phoneStorage } from "@/services/storage";
 import { loadBookings } from "./booking-cache";
@@ -88,5 +89,6 @@ export async function signOut() {
 export async function wipeUserData() {
   const userId = lastUserId;
   await signOut();
+  erasePhotosOf(userId);
   await Promise.all([keptStorageOf(userId).clear(), queueStorageOf(userId).clear(), setReminders([])]);
 }

@@ -13,6 +13,7 @@ export function isLive(booking, now) {
 /** Liable to change from one moment to the next, and so worth polling. */
 export function isChanging(booking, now) {
   if (booking.status === "completed") return booking.payment?.status === "pending";
+  if (booking.status === "cancelled") return booking.payment?.attempt === "checking";
   if (booking.status === "requested") return instantOf(booking.scheduledAt) - now <= OFFERS_LEAD;
   return isActive(booking, now);
 }

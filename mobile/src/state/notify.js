@@ -32,7 +32,7 @@ function noticeText(type, payload) {
   return translate(key, { ...payload, why, when, defaults: others.map((scope) => ({ scope })) });
 }
 
-export const refreshNoticed = () => refresh("/bookings", "/drivers/", "/operator/");
+export const refreshNoticed = () => refresh("/bookings", "/drivers/", "/operator/", "/payments/", "/earnings");
 
 /** Tells the user of something that happened, and brings what is on screen up to date with it. */
 export function notify(userId, type, payload = {}) {

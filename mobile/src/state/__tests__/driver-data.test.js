@@ -1,13 +1,14 @@
 import { act } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import * as Notifications from "expo-notifications";
-import { tasks } from "expo-task-manager";
 import { AppState, Vibration } from "react-native";
 import Toast from "react-native-toast-message";
 
 import { MINUTE } from "@rules/india-time.mjs";
 import { setOnline, useDriverState } from "../driver-duty";
 import { iso, list, NOW, openApp, pass, sampleBooking, signedInPhone } from "./running-app";
+
+const { tasks } = jest.requireMock("expo-task-manager");
 
 const DRIVER = { id: "d1", role: "driver" };
 const POSITION = "post /drivers/d1/location";

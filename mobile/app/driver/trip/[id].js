@@ -1,0 +1,1 @@
+export { DriverTripScreen as default } from "@/screens/driver/trip/trip-screen";

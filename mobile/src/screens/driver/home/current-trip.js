@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import CarTaxiFront from "lucide-react-native/icons/car-taxi-front";
+
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { TripEnds } from "@/components/trip-ends";
+import { useText } from "@/locales";
+import { rupees } from "@/locales/format";
+
+export function CurrentTrip({ booking }) {
+  const t = useText();
+  return (
+    <Card
+      highlight={booking.held ? "caution" : "accent"}
+      icon={CarTaxiFront}
+      title={t(`driver.step.${booking.status}`)}
+      subtitle={booking.held ? t("driver.needsCorrection") : rupees(booking.fareEstimate)}
+    >
+      <TripEnds brief pickup={booking.pickup} drop={booking.drop} />
+      <Button label={t("driver.openTrip")} onPress={() => router.push(`/driver/trip/${booking.id}`)} />
+    </Card>
+  );
+}

@@ -1,0 +1,125 @@
+import Play from "lucide-react-native/icons/play";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { hasPassed } from "@rules/cancellation.mjs";
+import { toLatinDigits } from "@rules/digits.mjs";
+import { Button } from "@/components/button";
+import { confirm } from "@/components/confirm";
+import { Field } from "@/components/field";
+import { Notice } from "@/components/notice";
+import { Text } from "@/components/text";
+import { fontFamily, typeScale } from "@/design/tokens";
+import { errorText, useText } from "@/locales";
+import { clockTime } from "@/locales/format";
+import { TripCharges } from "@/screens/payments/trip-charges";
+import { useConnection } from "@/state/connection";
+import { reportNoShow, startTrip } from "@/state/driver-trip";
+import { reportAction } from "@/state/queue";
+import { useWrite } from "@/state/reads";
+import { useAtServerTime } from "@/state/use-server-now";
+import { GiveUpButton } from "./give-up-button";
+import { RiderCard, TripFrame } from "./trip-frame";
+
+const CODE_LENGTH = 4;
+
+export function AtPickup({ booking, onChecking }) {
+  const t = useText();
+  const offline = useConnection() === "offline";
+  const [code, setCode] = useState("");
+  const [isShort, setIsShort] = useState(false);
+  const starting = useWrite(startTrip, { quiet: true });
+  const held = booking.held?.type === "start" && booking.held;
+  // While a new code is being checked, the queue passes through states that the screen should not show.
+  const [isCorrecting, setIsCorrecting] = useState(Boolean(held));
+  if (!starting.busy && isCorrecting !== Boolean(held)) setIsCorrecting(Boolean(held));
+
+  function type(text) {
+    setCode(toLatinDigits(text).replace(/\D/g, "").slice(0, CODE_LENGTH));
+    setIsShort(false);
+    starting.reset();
+  }
+
+  async function start() {
+    setIsShort(code.length < CODE_LENGTH);
+    if (code.length < CODE_LENGTH || starting.busy) return;
+    onChecking(true);
+    await starting.run(booking, code);
+    onChecking(false);
+  }
+
+  return (
+    <TripFrame
+      booking={booking}
+      title={t("driver.step.arrived")}
+      footer={
+        <Button
+          icon={Play}
+          label={t(isCorrecting ? "driver.sendCode" : "driver.start")}
+          busy={starting.busy}
+          onPress={start}
+        />
+      }
+    >
+      {isCorrecting && <Notice tone="caution" title={t("driver.wrongCodeTitle")} message={t("driver.wrongCodeHint")} />}
+      <Field
+        label={t("driver.startCode")}
+        value={code}
+        onChangeText={type}
+        onSubmitEditing={start}
+        keyboardType="number-pad"
+        autoComplete="off"
+        style={styles.code}
+        hint={t(offline ? "driver.codeOffline" : "driver.codeHint")}
+        error={isShort ? t("driver.codeShort") : starting.error && errorText(starting.error)}
+      />
+      {!isCorrecting && <TripCharges booking={booking} />}
+      <RiderCard booking={booking} />
+      {isCorrecting ? held && <ReportButton held={held} /> : <RiderNoShow booking={booking} />}
+      {!isCorrecting && <GiveUpButton booking={booking} />}
+    </TripFrame>
+  );
+}
+
+function RiderNoShow({ booking }) {
+  const t = useText();
+  const isAllowed = useAtServerTime((now) => hasPassed(booking.riderNoShowAt, now));
+  const reporting = useWrite(async () => {
+    const question = {
+      title: t("driver.noShowTitle"),
+      message: t("driver.noShowHint"),
+      confirmLabel: t("driver.noShowConfirm")
+    };
+    if (await confirm({ ...question, danger: true })) await reportNoShow(booking);
+  });
+  if (!booking.riderNoShowAt) return null;
+  if (isAllowed) return <Button kind="danger" label={t("driver.noShow")} onPress={reporting.run} />;
+  return (
+    <Text size="small" tone="muted">
+      {t("driver.noShowFrom", { time: clockTime(booking.riderNoShowAt) })}
+    </Text>
+  );
+}
+
+function ReportButton({ held }) {
+  const t = useText();
+  const reporting = useWrite(async () => {
+    const question = {
+      title: t("driver.reportTitle"),
+      message: t("driver.reportHint"),
+      confirmLabel: t("driver.reportConfirm")
+    };
+    if (await confirm(question)) await reportAction(held.id);
+  });
+  return <Button kind="quiet" label={t("driver.report")} onPress={reporting.run} />;
+}
+
+const styles = StyleSheet.create({
+  code: {
+    minHeight: 64,
+    textAlign: "center",
+    letterSpacing: 12,
+    fontFamily: fontFamily.bold,
+    fontSize: typeScale.display.fontSize
+  }
+});

@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import Navigation from "lucide-react-native/icons/navigation";
+import Phone from "lucide-react-native/icons/phone";
+import User from "lucide-react-native/icons/user";
+
+import { Button, IconButton } from "@/components/button";
+import { Caption } from "@/components/caption";
+import { Card } from "@/components/card";
+import { TripMap } from "@/components/map/trip-map";
+import { Notice } from "@/components/notice";
+import { Pill } from "@/components/pill";
+import { Screen } from "@/components/screen";
+import { Text } from "@/components/text";
+import { TripEnds } from "@/components/trip-ends";
+import { useText } from "@/locales";
+import { distance, rupees } from "@/locales/format";
+import { dial, navigateTo } from "@/services/links";
+import { useDuty } from "@/state/driver-duty";
+import { showMessage } from "@/state/notify";
+
+export const goHome = () => router.dismissTo("/driver");
+
+/** The header, and the warning, that every step of a trip shares. */
+export function TripFrame({ booking, title, subtitle, footer, children }) {
+  const t = useText();
+  const locationLost = useDuty((duty) => duty.locationLost);
+  return (
+    <Screen
+      back={goHome}
+      title={title}
+      subtitle={subtitle}
+      right={<Pill label={rupees(booking.fareEstimate)} />}
+      footer={footer}
+    >
+      {locationLost && <Notice tone="caution" title={t("driver.locationTitle")} message={t("driver.locationHint")} />}
+      {children}
+    </Screen>
+  );
+}
+
+export function CarMap({ pickup, drop }) {
+  return <TripMap pickup={pickup} drop={drop} driver={useDuty((duty) => duty.position)} />;
+}
+
+export function NavigateButton({ to }) {
+  const t = useText();
+  const open = async () => (await navigateTo(to)) || showMessage(t("driver.noMapsApp"));
+  return <Button kind="secondary" icon={Navigation} label={t("driver.navigate")} onPress={open} />;
+}
+
+/** The rider's number goes to the dialler and is never printed. */
+export function RiderCard({ booking: { rider, passengers, paymentMethod, pickup, drop, distanceKm, note } }) {
+  const t = useText();
+  const call = async () => (await dial(rider.phone)) || showMessage(t("driver.noDialler"));
+  return (
+    <Card>
+      <Caption
+        icon={User}
+        tone="violet"
+        title={rider?.name || t("driver.rider")}
+        subtitle={`${t("driver.passengers", { count: passengers })} · ${t(`common.method.${paymentMethod}`)}`}
+        right={Boolean(rider?.phone) && <IconButton icon={Phone} tone="good" label={t("common.call")} onPress={call} />}
+      />
+      <TripEnds pickup={pickup} drop={drop} dropNote={t("driver.tripLength", { distance: distance(distanceKm) })} />
+      {Boolean(note) && <Text tone="secondary">{t("driver.note", { note })}</Text>}
+    </Card>
+  );
+}
