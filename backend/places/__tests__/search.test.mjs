@@ -90,7 +90,7 @@ test("nonsense finds nothing", async () => {
 });
 
 test("any text gives a list within its limit, with no place twice", async () => {
-  const texts = fc.oneof(fc.string({ unit: "binary" }), fc.stringMatching(/^[a-zक-हािु ]{1,12}$/));
+  const texts = fc.oneof(fc.string({ unit: "binary" }), fc.string({ unit: fc.constantFrom(..."abiknprsu कमरपसािु्ं") }));
   const property = fc.asyncProperty(texts, fc.integer({ min: 1, max: 30 }), async (q, limit) => {
     const found = await directory.match({ q, limit, ...PATNA });
     assert.ok(found.length <= limit);

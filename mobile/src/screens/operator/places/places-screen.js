@@ -7,6 +7,7 @@ import { Button } from "@/components/button";
 import { Field } from "@/components/field";
 import { useHardwareBack } from "@/components/hardware-back";
 import { List } from "@/components/list";
+import { KIND_LOOKS } from "@/components/place-kind-looks";
 import { Placeholder } from "@/components/placeholder";
 import { Screen, useIsWide } from "@/components/screen";
 import { Heading } from "@/components/text";
@@ -73,8 +74,7 @@ export function PlacesScreen() {
         empty={empty}
         renderItem={(place) => (
           <Tile
-            icon={MapPin}
-            tone={place.source === "operator" ? "accent" : "violet"}
+            {...KIND_LOOKS[place.kind]}
             title={placeName(place)}
             subtitle={`${t(`places.kinds.${place.kind}`)} · ${placeRegion(place)}`}
             onPress={() => draft.open(place)}
