@@ -246,7 +246,9 @@ test("a paper is renewed before it lapses, and one that lapsed takes the driver 
   await button(page, "Send the new one").click();
   await photograph(page, "Retake: Driving licence", "licence");
   await field(page, "Valid till: Driving licence").fill("22.03.2037");
-  await button(page, "Continue").click();
+  await button(page, "Back").click();
+  await see(page, "You have changes that are not sent yet.");
+  await button(page, "Check and send").click();
   await button(page, "Send for verification").click();
   await see(page, "Your new papers are with the operator");
   await see(page, "You are verified");
@@ -284,6 +286,11 @@ test("the operator searches, zooms, suspends and reinstates, as list and detail 
   await expectShown(viewer, "Driving licence");
   await button(viewer, "Zoom in").click();
   await expect.poll(async () => (await viewer.getByRole("img").boundingBox()).width).toBeGreaterThan(500);
+  await phone.mouse.move(100, 360);
+  await phone.mouse.down();
+  await phone.mouse.move(340, 360, { steps: 8 });
+  await phone.mouse.up();
+  await expect.poll(async () => Math.round((await viewer.getByRole("img").boundingBox()).x)).toBe(0);
   await snap(phone, "verification-zoom");
 
   const page = await open(operator, LAPTOP);

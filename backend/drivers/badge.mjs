@@ -1,8 +1,8 @@
 import { DATED_PAPERS, PHOTO_FIELDS } from "../../rules/driver-papers.mjs";
+import { ratingAvgOf } from "../../rules/rating.mjs";
 import { findBooking } from "../bookings/store.mjs";
 import { refusals } from "../http/refusals.mjs";
 import { array, instant, integer, iso, number, object, oneOf, string } from "../http/schemas.mjs";
-import { ratingOf } from "./driver-view.mjs";
 import { applicationsOf, firstApplication, requireDriver } from "./store.mjs";
 
 export const badgeSchema = object(
@@ -12,8 +12,7 @@ export const badgeSchema = object(
     vehicle: object({ regNo: string, vehicleClass: string, seats: integer, photoUrl: string }),
     checked: array(oneOf(Object.keys(PHOTO_FIELDS))),
     checkedAt: instant,
-    tripCount: integer,
-    ratingCount: integer
+    tripCount: integer
   },
   { experienceYears: integer, ratingAvg: number }
 );
@@ -34,6 +33,6 @@ export async function showBadge(ctx, user, bookingId) {
     checkedAt: iso(decidedAt),
     experienceYears: papers.experienceYears,
     tripCount: driver.tripCount,
-    ...ratingOf(driver)
+    ratingAvg: ratingAvgOf(driver)
   };
 }

@@ -1,3 +1,4 @@
+import { ratingAvgOf } from "../../rules/rating.mjs";
 import { strikeCount } from "../dispatch/strikes.mjs";
 import { array, boolean, instant, integer, iso, number, object, oneOf, string } from "../http/schemas.mjs";
 import { papersSchema } from "./papers.mjs";
@@ -42,11 +43,6 @@ export const driverSchema = {
   }
 };
 
-export const ratingOf = ({ ratingSum, ratingCount }) => ({
-  ratingCount,
-  ratingAvg: ratingCount ? Math.round((ratingSum / ratingCount) * 10) / 10 : undefined
-});
-
 /**
  * A DriverProfile. Its papers are those in force, or the latest if none are; newer ones that wait or were rejected
  * are its `renewal`. `version` and `review` are always of the latest.
@@ -75,7 +71,8 @@ export function profileOf(driver) {
     lastLng: driver.lastLng ?? undefined,
     lastSeenAt: iso(driver.lastSeenAt),
     tripCount: driver.tripCount,
-    ...ratingOf(driver)
+    ratingCount: driver.ratingCount,
+    ratingAvg: ratingAvgOf(driver)
   };
 }
 

@@ -131,8 +131,7 @@ test("the badge tells a trip's rider what was checked of that car, and never the
     checked: ["portrait", "vehiclePhoto", "licence", "insurance"],
     checkedAt: new Date(world.now()).toISOString(),
     experienceYears: 9,
-    tripCount: 1,
-    ratingCount: 0
+    tripCount: 1
   };
   assert.deepEqual(await rider.get(`/bookings/${booking.id}/badge`), expected);
   await (await world.rider()).refused("not_found", "GET", `/bookings/${booking.id}/badge`);

@@ -26,12 +26,18 @@ export function PhotoField({ label, hint, photo, onChange, front, error, slot = 
   const camera = useCamera({ slot, front, onPhoto: onChange });
   const isDenied = camera.error?.code === "camera_denied";
   const problem = camera.error && !isDenied ? errorText(camera.error) : error;
+  const advice = Boolean(hint) && (
+    <Text center size="small" tone="secondary">
+      {hint}
+    </Text>
+  );
 
   return (
     <Column gap={space.close}>
       {photo ? (
         <>
           <ZoomablePhoto url={photo.uri ?? photo.url} label={label} style={styles.preview} />
+          {advice}
           <Row>
             <UploadState photo={photo} />
             <Button
@@ -55,11 +61,7 @@ export function PhotoField({ label, hint, photo, onChange, front, error, slot = 
         >
           {camera.busy ? <ActivityIndicator aria-hidden color={palette.accent} /> : <IconDisc icon={Camera} />}
           <Text bold>{t("verification.photo.take")}</Text>
-          {Boolean(hint) && (
-            <Text center size="small" tone="secondary">
-              {hint}
-            </Text>
-          )}
+          {advice}
         </Touchable>
       )}
       {Boolean(problem) && (

@@ -25,12 +25,12 @@ const toSendAfresh = (photos) =>
     Object.entries(photos).map(([item, photo]) => [item, photo.uri ? { ...photo, id: newId() } : photo])
   );
 
-export const useHasDraft = () => Boolean(useKept(DRAFT)[0]);
+export const useStoredDraft = () => useKept(DRAFT)[0];
 
 /** The application being filled in, stored at every change. It starts from the papers last sent, if there are any. */
 export function useApplicationDraft({ profile, unsent }) {
   const { id: driverId, name } = useUser();
-  const [stored] = useKept(DRAFT);
+  const stored = useStoredDraft();
   const fresh = useMemo(() => draftFrom(profile ? latestPapers(profile) : { name }), [profile, name]);
   const current = () => getKept(DRAFT) ?? fresh;
   const save = (changes) => setKept(DRAFT, { ...current(), ...changes });

@@ -111,8 +111,10 @@ export function problemsOf({ typed, photos }, now) {
 /** The newest papers that the server has of a driver. */
 export const latestPapers = (profile) => profile.renewal ?? profile;
 
+export const editedItems = (draft, profile) => changedItems(latestPapers(profile), previewOf(draft));
+
 /** The items that an operator found at fault and the draft has left as they were. */
 export function unfixedItems(draft, profile) {
-  const changed = profile ? changedItems(latestPapers(profile), previewOf(draft)) : [];
+  const changed = profile ? editedItems(draft, profile) : [];
   return (profile?.rejectItems ?? []).filter((item) => !changed.includes(item));
 }

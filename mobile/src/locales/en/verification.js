@@ -11,6 +11,8 @@ export const verification = {
   photoLost: "A photo did not reach us. Send again, and retake any photo that is blank.",
   fix: "Fix and send again",
   toFix: "To fix: %{items}",
+  changesUnsent: "You have changes that are not sent yet.",
+  checkAndSend: "Check and send",
   renew: "Send the new one",
   renewalWaiting: "Your new papers are with the operator. We will tell you once they are checked.",
   renewalRejected: "Your new papers need a correction",
@@ -199,6 +201,7 @@ export const verification = {
     asWritten: "The driver reads this as you write it.",
     preview: "The driver will read, in their own language: “%{reason}”",
     items: "What must be fixed?",
+    change: "Change",
     confirm: "Reject papers",
     short: {
       licence_unclear: "Licence unclear",
@@ -237,6 +240,14 @@ export const verification = {
     reinstated: "Reinstated",
     expired: "A paper expired",
     items: { submitted: "Changed: %{items}", rejected: "To fix: %{items}", expired: "Paper: %{items}" }
+  },
+  notices: {
+    papers_approved: "Your papers are approved.",
+    papers_rejected: "Your papers need a correction. Home says what to fix.",
+    driver_suspended: "Your account is suspended. The reason is on Home.",
+    driver_reinstated: "Your suspension is lifted.",
+    paper_expiring: "One of your papers ends soon. Send the new one from Home.",
+    paper_expired: "One of your papers has expired. Send the new one to get rides again."
   },
   errors: {
     camera_denied: "The app needs the camera for this photo. Open settings, tap Permissions, and allow Camera.",

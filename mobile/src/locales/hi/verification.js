@@ -11,6 +11,8 @@ export const verification = {
   photoLost: "एक फ़ोटो हम तक नहीं पहुँची। दोबारा भेजें, और जो फ़ोटो खाली दिखे उसे फिर से लें।",
   fix: "ठीक करके दोबारा भेजें",
   toFix: "ठीक करना है: %{items}",
+  changesUnsent: "आपके कुछ बदलाव अभी भेजे नहीं गए हैं।",
+  checkAndSend: "देखकर भेजें",
   renew: "नया कागज़ भेजें",
   renewalWaiting: "आपके नए कागज़ ऑपरेटर के पास हैं। जाँच होते ही हम बताएँगे।",
   renewalRejected: "नए कागज़ों में सुधार चाहिए",
@@ -198,6 +200,7 @@ export const verification = {
     asWritten: "आप जैसा लिखेंगे, ड्राइवर वैसा ही पढ़ेंगे।",
     preview: "ड्राइवर अपनी भाषा में पढ़ेंगे: “%{reason}”",
     items: "क्या ठीक करना है?",
+    change: "बदलें",
     confirm: "कागज़ नामंज़ूर करें",
     short: {
       licence_unclear: "लाइसेंस धुंधला",
@@ -236,6 +239,14 @@ export const verification = {
     reinstated: "रोक हटी",
     expired: "एक कागज़ खत्म हुआ",
     items: { submitted: "बदला है: %{items}", rejected: "ठीक करना है: %{items}", expired: "कागज़: %{items}" }
+  },
+  notices: {
+    papers_approved: "आपके कागज़ मंज़ूर हो गए हैं।",
+    papers_rejected: "आपके कागज़ों में सुधार चाहिए। होम पर देखें कि क्या ठीक करना है।",
+    driver_suspended: "आपका खाता रोक दिया गया है। वजह होम पर देखें।",
+    driver_reinstated: "आपके खाते से रोक हटा दी गई है।",
+    paper_expiring: "आपका एक कागज़ जल्द खत्म हो रहा है। होम से नया कागज़ भेजें।",
+    paper_expired: "आपका एक कागज़ खत्म हो गया है। सवारी पाने के लिए नया कागज़ भेजें।"
   },
   errors: {
     camera_denied: "इस फ़ोटो के लिए कैमरा चाहिए। सेटिंग खोलें, “अनुमतियाँ” दबाएँ और कैमरा चालू करें।",

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { changedItems, endsApproval, expiringPapers, fieldOf } from "@rules/driver-papers.mjs";
+import { endsApproval, expiringPapers, fieldOf } from "@rules/driver-papers.mjs";
 import { confirm } from "@/components/confirm";
 import { errorText, useText } from "@/locales";
 import { itemNames } from "@/screens/papers/paper-texts";
 import { useApplicationDraft } from "@/state/application-draft";
 import {
+  editedItems,
   itemOfField,
-  latestPapers,
   previewOf,
   problemsOf,
   stepOfItem,
@@ -63,7 +63,7 @@ export function useApplicationForm({ profile, unsent, now }, { firstStep, onLeav
   async function send() {
     const blocked = STEPS.find((each) => blockedSteps.includes(each));
     if (blocked) return goTo(blocked, { withProblems: true });
-    const isUnchanged = profile && changedItems(latestPapers(profile), previewOf(draft)).length === 0;
+    const isUnchanged = profile && editedItems(draft, profile).length === 0;
     if (isUnchanged && profile.review !== "rejected") {
       showMessage(t("verification.form.unchanged"));
       await application.discard();

@@ -4,6 +4,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import IdCard from "lucide-react-native/icons/id-card";
 import Pencil from "lucide-react-native/icons/pencil";
+import Send from "lucide-react-native/icons/send";
 import Upload from "lucide-react-native/icons/upload";
 import { expiringPapers } from "@rules/driver-papers.mjs";
 import { Button } from "@/components/button";
@@ -15,8 +16,8 @@ import { errorText, useText } from "@/locales";
 import { dayAndTime, fullDate } from "@/locales/format";
 import { expiryText, itemNames, reasonText } from "@/screens/papers/paper-texts";
 import { STANDING_LOOKS } from "@/screens/papers/standing-looks";
-import { useHasDraft } from "@/state/application-draft";
-import { itemOfField, stepOfItem, STEPS } from "@/state/application-form";
+import { useStoredDraft } from "@/state/application-draft";
+import { editedItems, itemOfField, stepOfItem, STEPS } from "@/state/application-form";
 import { useDriverProfile } from "@/state/driver-profile";
 import { usePhotoProgress } from "@/state/queue";
 
@@ -38,13 +39,26 @@ export function VerificationCard({ inFull }) {
       {standing !== "rejected" && profile.review === "rejected" && <RenewalRejected profile={profile} />}
       {standing !== "pending" && profile.review === "waiting" && <RenewalWaiting />}
       {isApproved && <Expiries expiries={expiringPapers(profile, now)} profile={profile} />}
+      {profile.review !== "rejected" && <UnsentChanges profile={profile} />}
     </>
+  );
+}
+
+// A driver who typed a new UPI ID and left the form would otherwise wait for a review that never comes.
+function UnsentChanges({ profile }) {
+  const t = useText();
+  const draft = useStoredDraft();
+  if (!draft || editedItems(draft, profile).length === 0) return null;
+  return (
+    <Notice icon={Pencil} message={t("verification.changesUnsent")}>
+      <Button kind="secondary" icon={Send} label={t("verification.checkAndSend")} onPress={() => openForm("check")} />
+    </Notice>
   );
 }
 
 function Invitation() {
   const t = useText();
-  const label = t(useHasDraft() ? "verification.invite.resume" : "verification.invite.start");
+  const label = t(useStoredDraft() ? "verification.invite.resume" : "verification.invite.start");
   return (
     <Card icon={IdCard} title={t("verification.invite.title")} subtitle={t("verification.invite.subtitle")}>
       <Text tone="secondary">{t("verification.invite.message")}</Text>

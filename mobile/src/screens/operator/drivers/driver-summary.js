@@ -1,12 +1,12 @@
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import User from "lucide-react-native/icons/user";
 import { StyleSheet } from "react-native";
-import { instantOf } from "@rules/india-time.mjs";
+import { instantOf, MINUTE } from "@rules/india-time.mjs";
 import { Row } from "@/components/layout";
 import { Photo } from "@/components/photo";
 import { Pill } from "@/components/pill";
 import { Text } from "@/components/text";
-import { corner, size, space } from "@/design/tokens";
+import { corner, size } from "@/design/tokens";
 import { useText } from "@/locales";
 import { duration } from "@/locales/format";
 import { STANDING_LOOKS } from "@/screens/papers/standing-looks";
@@ -21,14 +21,16 @@ export function StatusLine({ driver, now }) {
   const t = useText();
   const standing = standingOf(driver, now);
   return (
-    <Row wrap style={styles.line}>
+    <Row wrap>
       <Pill {...STANDING_LOOKS[standing]} label={t(`verification.status.${standing}`)} />
       {driver.review === "waiting" && standing !== "pending" && (
         <Pill icon={RefreshCw} label={t("verification.status.renewal")} />
       )}
       {Boolean(driver.waitingSince) && (
         <Text size="small" tone="secondary">
-          {t("verification.queue.waited", { duration: duration(now - instantOf(driver.waitingSince)) })}
+          {t("verification.queue.waited", {
+            duration: duration(Math.max(MINUTE, now - instantOf(driver.waitingSince)))
+          })}
         </Text>
       )}
     </Row>
@@ -36,6 +38,5 @@ export function StatusLine({ driver, now }) {
 }
 
 const styles = StyleSheet.create({
-  portrait: { width: size.target, height: size.target, borderRadius: corner.round },
-  line: { rowGap: space.tight }
+  portrait: { width: size.target, height: size.target, borderRadius: corner.round }
 });

@@ -18,7 +18,7 @@ import { fieldText } from "@/screens/papers/paper-texts";
 import { useDriverList, useWaitingDriverCount } from "@/state/driver-queue";
 import { useServerNow } from "@/state/use-server-now";
 import { Portrait, StatusLine } from "./driver-summary";
-import { ReviewPane } from "./review-screen";
+import { Decision, ReviewPane } from "./review-screen";
 
 const FILTERS = ["waiting", "approved", "rejected", "suspended"];
 
@@ -46,6 +46,7 @@ export function DriversScreen() {
       scroll={false}
       title={t("common.tabs.drivers")}
       subtitle={waiting !== undefined && t("verification.queue.waiting", { count: waiting })}
+      detailFooter={openId && <Decision key={openId} id={openId} />}
       detail={
         openId ? <ReviewPane key={openId} id={openId} /> : <Placeholder {...placeholder(ShieldCheck, "choose")} />
       }

@@ -9,6 +9,8 @@ import { Field } from "@/components/field";
 import { Row } from "@/components/layout";
 import { Chips, Pill } from "@/components/pill";
 import { Heading, Text } from "@/components/text";
+import { Tile } from "@/components/tile";
+import { space } from "@/design/tokens";
 import { errorText, useText } from "@/locales";
 import { COMMON_REASONS, itemName, reasonText } from "@/screens/papers/paper-texts";
 
@@ -22,6 +24,7 @@ export function RejectDialog({ busy, error, onReject, onClose }) {
   const [tried, setTried] = useState(false);
   const reason = chosen === OWN_WORDS ? words.trim() : chosen;
   const problem = tried && !reason ? t("verification.reject.needsReason") : error && errorText(error);
+  const shortName = (value) => t(`verification.reject.short.${value}`);
   const toggle = (item) => setItems(items.includes(item) ? items.filter((each) => each !== item) : [...items, item]);
 
   function choose(value) {
@@ -49,16 +52,25 @@ export function RejectDialog({ busy, error, onReject, onClose }) {
 
   return (
     <Dialog title={t("verification.reject.title")} actions={actions} onClose={onClose}>
-      <Chips
-        wrap
-        label={t("verification.reject.reason")}
-        value={chosen}
-        onChange={choose}
-        options={[...Object.keys(COMMON_REASONS), OWN_WORDS].map((value) => ({
-          value,
-          label: t(`verification.reject.short.${value}`)
-        }))}
-      />
+      {chosen ? (
+        <Tile
+          title={shortName(chosen)}
+          subtitle={chosen !== OWN_WORDS && t("verification.reject.preview", { reason: reasonText(chosen) })}
+          right={
+            <Text bold size="small" tone="accent">
+              {t("verification.reject.change")}
+            </Text>
+          }
+          onPress={() => choose(null)}
+        />
+      ) : (
+        <Chips
+          wrap
+          label={t("verification.reject.reason")}
+          onChange={choose}
+          options={[...Object.keys(COMMON_REASONS), OWN_WORDS].map((value) => ({ value, label: shortName(value) }))}
+        />
+      )}
       {chosen === OWN_WORDS && (
         <Field
           multiline
@@ -70,15 +82,10 @@ export function RejectDialog({ busy, error, onReject, onClose }) {
           maxLength={TEXT_LIMITS.note}
         />
       )}
-      {chosen in COMMON_REASONS && (
-        <Text size="small" tone="secondary">
-          {t("verification.reject.preview", { reason: reasonText(chosen) })}
-        </Text>
-      )}
       {Boolean(chosen) && (
         <>
           <Heading level={3}>{t("verification.reject.items")}</Heading>
-          <Row wrap role="group" aria-label={t("verification.reject.items")} style={styles.items}>
+          <Row wrap gap={0} role="group" aria-label={t("verification.reject.items")} style={styles.items}>
             {Object.keys(PAPER_ITEMS).map((item) => (
               <Pill
                 key={item}
@@ -98,5 +105,5 @@ export function RejectDialog({ busy, error, onReject, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  items: { rowGap: 0 }
+  items: { columnGap: space.close }
 });

@@ -29,29 +29,31 @@ function useReview(id) {
   return { query, driver, now, concerns, isWaiting: driver?.review === "waiting" };
 }
 
-/** The review on a phone: a screen of its own, with the decision always in reach. */
+/** The review on a phone: a screen of its own. */
 export function ReviewScreen() {
   const t = useText();
-  const review = useReview(useLocalSearchParams().id);
-  const footer = review.isWaiting && <ReviewButtons {...review} onDecided={goBack} />;
+  const { id } = useLocalSearchParams();
   return (
-    <Screen back title={t("verification.review.title")} footer={footer}>
-      {review.driver ? <Review {...review} /> : <Awaiting query={review.query} />}
+    <Screen back title={t("verification.review.title")} footer={<Decision id={id} onDecided={goBack} />}>
+      <ReviewPane id={id} />
     </Screen>
   );
 }
 
-/** The review beside the list, on a laptop. */
+export function Decision({ id, onDecided }) {
+  const review = useReview(id);
+  return review.isWaiting && <ReviewButtons {...review} onDecided={onDecided} />;
+}
+
 export function ReviewPane({ id }) {
   const review = useReview(id);
-  if (!review.driver) return <Awaiting query={review.query} />;
-  return <Review {...review}>{review.isWaiting && <ReviewButtons {...review} />}</Review>;
+  return review.driver ? <Review {...review} /> : <Awaiting query={review.query} />;
 }
 
 const isAbout = ({ photoField, fields }, { item }) =>
   PAPER_ITEMS[item].some((field) => field === photoField || fields.includes(field));
 
-function Review({ driver, now, concerns, isWaiting, children }) {
+function Review({ driver, now, concerns, isWaiting }) {
   const t = useText();
   const papers = latestPapers(driver);
   const earlier = driver.review === "approved" ? undefined : driver.earlier;
@@ -105,7 +107,6 @@ function Review({ driver, now, concerns, isWaiting, children }) {
           concerns={concerns.filter((concern) => concern.kind !== "missing" && isAbout(section, concern))}
         />
       ))}
-      {children}
       <DriverHistory id={driver.userId} />
       <SuspensionButton driver={driver} />
     </>

@@ -40,7 +40,7 @@ export function ReviewSection({ section, papers, earlier = papers, concerns }) {
       <View style={[styles.body, isWide && styles.beside]}>
         {Boolean(photo) && <ZoomablePhoto url={photo} label={label} style={isWide ? styles.widePhoto : styles.photo} />}
         <Column grow={isWide} gap={space.close}>
-          <Row wrap style={styles.facts}>
+          <Row wrap gap={0} style={styles.facts}>
             {section.fields.map((field) => (
               <Fact key={field} field={field} value={fieldText(papers, field)} before={fieldText(earlier, field)} />
             ))}
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   beside: { flexDirection: "row", gap: space.gutter },
   photo: { height: 190 },
   widePhoto: { width: "54%", height: 230 },
-  facts: { alignItems: "flex-start", columnGap: space.section },
+  facts: { alignItems: "flex-start", columnGap: space.section, rowGap: space.close },
   fact: { maxWidth: "100%" },
   earlierPhoto: { width: size.button, height: size.button }
 });

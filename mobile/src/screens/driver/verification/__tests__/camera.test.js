@@ -1,5 +1,4 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { files } from "expo-file-system";
 import * as picker from "expo-image-picker";
 import { useSession } from "@/state/session";
 import { openAppSettings } from "@/services/links";
@@ -56,6 +55,8 @@ jest.mock("expo-image-manipulator", () => {
   }
   return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: "jpeg" } };
 });
+
+const { files } = jest.requireMock("expo-file-system");
 
 function shot(width, height) {
   files.set("cache/camera.jpg", { width, height });
@@ -127,6 +128,17 @@ test("when the app is killed during capture, the typed number and the photo are 
   expect(enqueue.mock.calls).toEqual([
     ["upload", { photos: { photo: { id: expect.any(String), uri: [...files.keys()][0] } } }]
   ]);
+});
+
+test("the preview opens over the whole screen, turns, and closes", async () => {
+  picker.launchCameraAsync.mockResolvedValue(shot(4000, 3000));
+  render(<LicenceStep />);
+  await press("Take photo: Driving licence");
+  await screen.findByRole("button", { name: "Retake: Driving licence", disabled: false });
+  for (const name of ["Enlarge: Driving licence", "Zoom in", "Turn the photo"]) await press(name);
+  expect(JSON.stringify(screen.toJSON())).toContain('"rotate":"90deg"');
+  await press("Close");
+  expect(screen.queryByRole("button", { name: "Zoom in" })).toBeNull();
 });
 
 test("a retake replaces the old file, and backing out of the camera keeps it", async () => {
