@@ -45,7 +45,7 @@ export function useBooking(id) {
   const serverId = useQueue((queue) => queue.serverIds[id]);
   const find = (wanted) => known.find((booking) => booking.id === wanted || booking.clientRequestId === wanted);
 
-  let booking = id ? (find(serverId) ?? find(id)) : undefined;
+  let booking = id ? find(serverId ?? id) : undefined;
   while (isRider && booking?.replacedById && find(booking.replacedById)) booking = find(booking.replacedById);
   const isLocal = booking?.unsent && booking.id === booking.clientRequestId;
   const pollId = (isRider && booking?.replacedById) || (booking?.id ?? serverId ?? id);

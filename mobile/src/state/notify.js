@@ -2,7 +2,7 @@ import { AppState } from "react-native";
 import Toast from "react-native-toast-message";
 
 import { errorText, translate } from "@/locales";
-import { dayAndTime } from "@/locales/format";
+import { dayAndTime, numberPlate } from "@/locales/format";
 import { showNotification } from "@/services/local-notifications";
 import { refresh } from "./query-client";
 import { useSession } from "./session";
@@ -18,7 +18,7 @@ export function showError(error) {
   Toast.show({ type: "error", text1: errorText(error), visibilityTime: TOAST_MS });
 }
 
-/** A toast while the app is in front, and a notification on the phone while it is not. */
+/** A toast, and also a notification on the phone while the app is out of sight. */
 export function announce(text) {
   if (AppState.currentState === "background") showNotification(text);
   showMessage(text);
@@ -29,7 +29,8 @@ function noticeText(type, payload) {
   const [key, ...others] = [...keys.flatMap((name) => TEXT_SCOPES.map((scope) => `${scope}.${name}`)), "notices.other"];
   const why = payload.code && errorText(payload);
   const when = payload.pickupAt && dayAndTime(payload.pickupAt);
-  return translate(key, { ...payload, why, when, defaults: others.map((scope) => ({ scope })) });
+  const regNo = payload.regNo && numberPlate(payload.regNo);
+  return translate(key, { ...payload, why, when, regNo, defaults: others.map((scope) => ({ scope })) });
 }
 
 export const refreshNoticed = () => refresh("/bookings", "/drivers/", "/operator/", "/payments/", "/earnings");
@@ -37,6 +38,7 @@ export const refreshNoticed = () => refresh("/bookings", "/drivers/", "/operator
 /** Tells the user of something that happened, and brings what is on screen up to date with it. */
 export function notify(userId, type, payload = {}) {
   if (userId !== useSession.getState().user?.id) return;
-  announce(noticeText(type, payload));
+  // Pay opens by itself at the end of a trip, and a toast would cover its amount.
+  if (type !== "trip_completed" || AppState.currentState === "background") announce(noticeText(type, payload));
   refreshNoticed();
 }

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { straightKm } from "@rules/distance.mjs";
 import { HOUR } from "@rules/india-time.mjs";
@@ -9,12 +9,12 @@ import { serverNow } from "@/services/clock";
 import { useKnownBookings } from "./bookings";
 import { useConnection } from "./connection";
 import { keepCopy, useKept } from "./kept";
+import { useAfterPause } from "./use-after-pause";
 
 const NEARBY_PLACES = 200;
 const MOVED_KM = 5;
 const NEARBY_FRESH_MS = 72 * HOUR;
 const RECENT_PLACES = 5;
-const TYPING_PAUSE_MS = 250;
 const NONE = [];
 
 // About a kilometre: enough to rank places by, and it keeps a drifting GPS from asking again.
@@ -38,15 +38,6 @@ export function useNearbyPlaces(position) {
     staleTime: Infinity
   });
   return kept?.items ?? NONE;
-}
-
-function useAfterPause(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(setSettled, TYPING_PAUSE_MS, text);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
 }
 
 export function usePlaceSearch(text, near) {

@@ -26,7 +26,7 @@ export const driver = {
   tripLength: "%{distance} trip",
   accept: "Accept",
   decline: "Decline",
-  jobAccepted: "The job for %{when} is yours.",
+  jobAccepted: "This job is yours: %{when}.",
 
   jobs: "Scheduled jobs",
   noJobs: "None yet. Rides booked for later appear here once they are yours.",

@@ -5,6 +5,7 @@ import { AppState, Vibration } from "react-native";
 import Toast from "react-native-toast-message";
 
 import { MINUTE } from "@rules/india-time.mjs";
+import { useBooking } from "../bookings";
 import { setOnline, useDriverState } from "../driver-duty";
 import { iso, list, NOW, openApp, pass, sampleBooking, signedInPhone } from "./running-app";
 
@@ -99,6 +100,17 @@ test("losing the location permission takes the driver off duty, with the reason"
   expect(result.current).toMatchObject({ online: false, locationLost: true });
   expect(server.sent("post /drivers/d1/online")).toMatchObject([{ body: { online: false } }]);
   expect(show.mock.lastCall[0].text1).toMatch(/may not use your location/);
+});
+
+test("a driver with several jobs gets the one that was asked for", async () => {
+  const jobs = ["b1", "b2"].map((id) => sampleBooking({ id, scheduledAt: "2027-03-12T10:00:00+05:30" }));
+  await driverPhone(false, {
+    "get /bookings": list(...jobs),
+    "get /bookings/b1": jobs[0],
+    "get /bookings/b2": jobs[1]
+  });
+  const { result } = await openApp(() => [useBooking("b1").booking?.id, useBooking("b2").booking?.id]);
+  expect(result.current).toEqual(["b1", "b2"]);
 });
 
 test("a job reminds its driver the evening before and at 90 minutes, until it is taken away", async () => {

@@ -40,12 +40,12 @@ export function DriverHomeScreen() {
       subtitle={profile?.vehicle && formatRegNo(profile.vehicle.regNo)}
       right={<OnlineSwitch online={online} disabled={!canWork && !online} busy={switching.busy} onPress={toggle} />}
     >
+      {canWork && <TodayFigures rating={profile.ratingAvg} />}
       {offer && <OfferCard key={offer.id} offer={offer} />}
       {!standing && <Awaiting query={{ error, refetch }} />}
       <DutyNotices strikes={profile?.strikes} locationLost={locationLost} error={switching.error} />
       <VerificationCard />
       {trip && <CurrentTrip booking={trip} />}
-      {canWork && !offer && <TodayFigures rating={profile.ratingAvg} />}
       {isAvailable && !offer && (
         <Card icon={Radar} tone="good" title={t("driver.waitingTitle")} subtitle={t("driver.waitingHint")} />
       )}
