@@ -38,7 +38,7 @@ test("the operator adds a market on a phone, and a rider finds it", async ({ wor
 test("the operator corrects a bundled town on a laptop, in Hindi", async ({ world, open }) => {
   const viewport = { width: 1280, height: 800 };
   const page = await open(await world.operator(), { path: "/operator/places", language: "hi", viewport });
-  await field(page, "नाम, ज़िले या पिन कोड से खोजें").fill("ज़ैदपुर");
+  await field(page, "नाम या पिन कोड से खोजें").fill("ज़ैदपुर");
   await button(page, /ज़ैदपुर.*बाराबंकी/).click();
   await expect(field(page, "नाम")).toHaveValue("Zaidpur");
   await field(page, "अक्षांश").fill("26.8333");

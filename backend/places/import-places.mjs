@@ -1,3 +1,4 @@
+import { setTimeout as pause } from "node:timers/promises";
 import { straightKm } from "../../rules/distance.mjs";
 import { phoneticKey } from "../../rules/place-names.mjs";
 import { newId } from "../db/ids.mjs";
@@ -5,13 +6,14 @@ import { loadBundledList } from "./bundled-list.mjs";
 import { SAME_PLACE_KM } from "./names.mjs";
 import { readPlaceFile } from "./place-file.mjs";
 import { placeOfRow } from "./place-row.mjs";
-import { appendPlaces, BATCH_SIZE, lockPlaces, rowsAfter } from "./store.mjs";
+import { appendPlaces, lockPlaces, rowsAfter } from "./store.mjs";
 
+const ROWS_IN_BATCH = 200;
 const BANDS_PER_DEGREE = 100;
 const SAME_DISTRICT_KM = 30;
 
 /** Knows every name and position that a place has had, so that an import does not undo a correction. */
-function createRegister(bundledIndex) {
+function createRegister() {
   const bands = new Map();
   const bandOf = ({ lat }) => Math.floor(lat * BANDS_PER_DEGREE);
   let version = 0;
@@ -24,11 +26,7 @@ function createRegister(bundledIndex) {
 
   function has(key, place) {
     const isHere = (other) => straightKm(place, other) <= SAME_PLACE_KM;
-    const bundled = bundledIndex.nearest(place, { limit: Infinity, withinKm: SAME_PLACE_KM });
-    return (
-      bundled.some((other) => phoneticKey(other.name) === key) ||
-      [-1, 0, 1].some((step) => bands.get(`${key} ${bandOf(place) + step}`)?.some(isHere))
-    );
+    return [-1, 0, 1].some((step) => bands.get(`${key} ${bandOf(place) + step}`)?.some(isHere));
   }
 
   return {
@@ -40,8 +38,7 @@ function createRegister(bundledIndex) {
     },
 
     /** Registers a place that is about to be stored as the next version; false if it is known. */
-    claim(place) {
-      const key = phoneticKey(place.name);
+    claim(key, place) {
       if (has(key, place)) return false;
       add(key, place);
       version++;
@@ -58,24 +55,35 @@ function withDistrict({ place, problem }, bundledIndex) {
   return { place: { ...place, district: place.district ?? name, state: place.state ?? state.name } };
 }
 
+/** Does all that needs no database, so that the lock on it is held briefly. */
+function prepare(row, kind, bundledIndex) {
+  const { place, problem } = withDistrict(placeOfRow(row, kind), bundledIndex);
+  if (problem) return { line: row.line, problem };
+  const key = phoneticKey(place.name);
+  const neighbours = bundledIndex.nearest(place, { limit: Infinity, withinKm: SAME_PLACE_KM });
+  const isBundled = neighbours.some((other) => phoneticKey(other.name) === key);
+  return { line: row.line, place: { id: newId(), ...place }, key, isBundled };
+}
+
 /**
  * Adds the places of a CSV file, a batch to a transaction, so that a running server's writes never wait long.
  * Answers `{ added, known, unusable }`, which `onProgress` also gets after each batch.
  */
 export async function importPlaces(db, file, { kind, onSkip, onProgress } = {}) {
   const { index } = await loadBundledList();
-  const register = createRegister(index);
+  const register = createRegister();
   const counts = { added: 0, known: 0, unusable: 0 };
   let batch = [];
 
   async function store() {
     const skipped = [];
+    const started = performance.now();
     await db.transaction().execute(async (db) => {
       const lastVersion = await lockPlaces(db);
       await register.catchUp(db);
       const fresh = [];
-      for (const { line, place, problem } of batch) {
-        if (place && register.claim(place)) fresh.push({ id: newId(), ...place });
+      for (const { line, place, key, isBundled, problem } of batch) {
+        if (place && !isBundled && register.claim(key, place)) fresh.push(place);
         else skipped.push({ line, known: !problem, problem: problem ?? `${place.name} is already listed there` });
       }
       await appendPlaces(db, lastVersion, fresh);
@@ -87,13 +95,15 @@ export async function importPlaces(db, file, { kind, onSkip, onProgress } = {}) 
     }
     onProgress?.(counts);
     batch = [];
+    // A server that waits for SQLite's lock is stalled and only polls for it, so the lock must be free half the time.
+    await pause(performance.now() - started);
   }
 
   // Outside the lock, since it may be long.
   await register.catchUp(db);
   for await (const row of readPlaceFile(file)) {
-    batch.push({ line: row.line, ...withDistrict(placeOfRow(row, kind), index) });
-    if (batch.length === BATCH_SIZE) await store();
+    batch.push(prepare(row, kind, index));
+    if (batch.length === ROWS_IN_BATCH) await store();
   }
   await store();
   return counts;

@@ -1,7 +1,7 @@
 import { pageOf } from "../db/paging.mjs";
 import { prepared } from "../db/prepared.mjs";
 
-export const BATCH_SIZE = 500;
+const BATCH_SIZE = 500;
 // SQLite keeps a prepared statement for each length of insert, so there must be few lengths.
 const ROWS_IN_INSERT = 25;
 

@@ -1,7 +1,7 @@
 export const places = {
   title: "Places",
   subtitle: "What riders find when they search",
-  search: "Search by name, district or PIN",
+  search: "Search by name or PIN code",
   ownHeading: "Added or corrected here",
   add: "Add a place",
   correct: "Correct this place",

@@ -15,6 +15,7 @@ import { Tile } from "@/components/tile";
 import { useText } from "@/locales";
 import { placeName, placeRegion } from "@/locales/format";
 import { useOperatorPlaces } from "@/state/operator-places";
+import { useAfterPause } from "@/state/use-after-pause";
 import { PlaceFields, SavePlace } from "./place-form";
 import { usePlaceDraft } from "./use-place-draft";
 
@@ -22,7 +23,7 @@ export function PlacesScreen() {
   const t = useText();
   const isWide = useIsWide();
   const [typed, setTyped] = useState("");
-  const q = typed.trim();
+  const q = useAfterPause(typed.trim());
   const places = useOperatorPlaces(q);
   const draft = usePlaceDraft();
   const formTitle = t(draft.place?.id ? "places.correct" : "places.add");
