@@ -44,6 +44,20 @@ test("the operator assigns an advance booking on a phone", async ({ world, open 
   await expect(tab(page, "Bookings, 1")).toBeVisible();
 });
 
+test("an Assign that loses the race with a driver's Accept leaves that driver the trip", async ({ world, open }) => {
+  const [rider, quick] = [await world.rider(), await world.driver({ name: "Quick Driver" })];
+  await world.driver({ name: "Other Driver", online: false });
+  const { id } = await bookAhead(world, rider, 45 * MINUTE);
+  const page = await open(await world.operator(), { path: `/operator/booking/${id}`, language: "en" });
+  await button(page, "Assign Other Driver").click();
+  await quick.post(`/offers/${(await quick.offer()).id}/accept`);
+  await button(page, "Assign").click();
+
+  await see(page, "This trip has moved on.");
+  await expect(button(page, "Change the driver")).toBeVisible();
+  expect(await rider.get(`/bookings/${id}`)).toMatchObject({ status: "assigned", driverId: quick.id });
+});
+
 test("the operator changes a driver and then cancels, on a laptop", async ({ world, open }) => {
   const [rider, operator] = [await world.rider(), await world.operator()];
   const first = await world.driver({ name: "First Driver" });

@@ -32,7 +32,7 @@ export const operator = {
     driver_late: { title: "Driver is late", advice: "Over 20 minutes late. Call the driver, or change them." },
     driver_silent: { title: "Driver is silent", advice: "No position for 5 minutes. Call the driver." },
     overdue: { title: "Running far too long", advice: "Call both. If the trip is over, close it." },
-    ended_far: { title: "Ended far from the drop", advice: "Ask the rider. The fare can be lowered in Payments." },
+    ended_far: { title: "Ended far from the drop", advice: "Ask the rider. If it was cut short, lower the payment." },
     reported: { title: "Driver's report", advice: "Work done without signal could not be applied. See the history." }
   },
   booking: {
@@ -43,6 +43,8 @@ export const operator = {
     replaced: "The driver fell away, so this trip goes on as a new booking.",
     openReplacement: "Open the new booking",
     openEarlier: "See the earlier driver's booking",
+    payment: "Payment of %{amount}",
+    paymentHint: "See, lower, waive or settle it",
     history: "History"
   },
   drivers: {
@@ -126,7 +128,8 @@ export const operator = {
       toll: "Toll",
       removeToll: "Toll removed",
       end: "Ended",
-      confirmPayment: "Money taken"
+      collect: "Money taken",
+      notPaid: "Not paid"
     },
     methods: { cash: "Cash", upi: "UPI" }
   },

@@ -32,7 +32,7 @@ const LANGUAGES = [
 const PRIVACY = { name: "privacy", icon: LockKeyhole, href: "/privacy" };
 const LINKS = {
   rider: [{ name: "savedPlaces", icon: Bookmark, href: "/rider/saved-places" }, PRIVACY],
-  driver: [{ name: "documents", icon: IdCard, href: "/driver/papers" }, PRIVACY],
+  driver: [{ name: "documents", icon: IdCard, href: "/driver/status" }, PRIVACY],
   operator: [
     { name: "places", icon: MapPinned, href: "/operator/places" },
     { name: "comments", icon: MessageSquareText, href: "/operator/comments" },

@@ -32,7 +32,12 @@ export function BookingActions({ booking, onOpen }) {
       reasonLabel: canReassign ? t("operator.actions.reason") : undefined
     });
     if (!answer) return;
-    const body = { driverId: userId, ...(canReassign ? { reason: answer } : { ifUnassigned: true }) };
+    // Naming the driver that was on screen keeps this from displacing one who accepted meanwhile.
+    const body = {
+      driverId: userId,
+      replacesDriverId: booking.driverId ?? null,
+      ...(canReassign && { reason: answer })
+    };
     const assigned = await action.run("assign", body);
     if (!assigned) return;
     showMessage(t("operator.actions.assigned", { name }));

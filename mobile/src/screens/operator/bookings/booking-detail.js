@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import Phone from "lucide-react-native/icons/phone";
+import Wallet from "lucide-react-native/icons/wallet";
 import { StyleSheet } from "react-native";
 import { formatPhone } from "@rules/phone.mjs";
 import { AmountLine } from "@/components/amount-line";
@@ -10,10 +12,11 @@ import { TripMap } from "@/components/map/trip-map";
 import { Notice } from "@/components/notice";
 import { Awaiting } from "@/components/placeholder";
 import { Heading, Text } from "@/components/text";
+import { Tile } from "@/components/tile";
 import { TripEnds } from "@/components/trip-ends";
 import { space } from "@/design/tokens";
 import { useText } from "@/locales";
-import { distance, numberPlate, timeAgo } from "@/locales/format";
+import { distance, numberPlate, rupees, timeAgo } from "@/locales/format";
 import { useBookingTag } from "@/services/crash-reports";
 import { dial } from "@/services/links";
 import { coordinates } from "@/screens/safety/trip-message";
@@ -53,6 +56,14 @@ function Loaded({ booking, onOpen }) {
       <TripCard booking={booking} />
       <People booking={booking} />
       {booking.driver?.lastSeenAt && <Whereabouts booking={booking} />}
+      {booking.payment && (
+        <Tile
+          icon={Wallet}
+          title={t("operator.booking.payment", { amount: rupees(booking.payment.amount) })}
+          subtitle={t("operator.booking.paymentHint")}
+          onPress={() => router.push(`/operator/payment/${booking.id}`)}
+        />
+      )}
       <ReviewButton booking={booking} events={history.data?.items} />
       <BookingActions booking={booking} onOpen={onOpen} />
       <BookingHistory history={history} cancelCause={booking.cancelCause} />
