@@ -16,6 +16,7 @@ import { palette, space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { fieldText } from "@/screens/papers/paper-texts";
 import { useDriverList, useWaitingDriverCount } from "@/state/driver-queue";
+import { useAfterPause } from "@/state/use-after-pause";
 import { useServerNow } from "@/state/use-server-now";
 import { Portrait, StatusLine } from "./driver-summary";
 import { Decision, ReviewPane } from "./review-screen";
@@ -29,7 +30,7 @@ export function DriversScreen() {
   const [status, setStatus] = useState("waiting");
   const [typed, setTyped] = useState("");
   const [openId, setOpenId] = useState(null);
-  const q = typed.trim();
+  const q = useAfterPause(typed.trim());
   const drivers = useDriverList({ status, q });
   const waiting = useWaitingDriverCount();
   const open = (id) => (isWide ? setOpenId(id) : router.push(`/operator/driver/${id}`));
