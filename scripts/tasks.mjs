@@ -9,8 +9,14 @@ import { ensureWebBuild } from "./web-build.mjs";
 
 const [task, ...args] = process.argv.slice(2);
 
-// In this process, so that a signal to it reaches the server.
+// npm passes a signal on to its shell, and Debian's shell dies of it without telling the server.
+function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid, "SIGTERM"), 250).unref();
+}
+
 async function runCommand(name) {
+  stopWithParent();
   process.argv.splice(2, 1, name);
   await import("../backend/cli.mjs");
 }
