@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { addToll, confirm, end, lateCancel, pay, paymentNow, settle } from "../backend/payments/__tests__/helpers.mjs";
 import { DROP, samplePhoto } from "../backend/testing/samples.mjs";
 import { DAY, MINUTE } from "../rules/india-time.mjs";
-import { button, expect, field, option, see, snap, test, text } from "./support/fixtures.mjs";
+import { button, expect, field, option, see, snap, tab, test, text } from "./support/fixtures.mjs";
 
 const RAMESH = { name: "Ramesh Yadav", upiId: "ramesh.y@examplebank" };
 
@@ -95,6 +95,10 @@ test.describe("with no processor", () => {
     const driving = await openDriving(open, trip);
     await see(driving, "5 min × ₹2");
     await snap(driving, "waiting-driver");
+    const riding = await open(rider, { path: `/rider/trip/${trip.booking.id}` });
+    await see(riding, "5 min × ₹2");
+    await snap(riding, "waiting-rider");
+    await riding.close();
     await trip.driver.post(`/bookings/${trip.booking.id}/start`, { startCode: trip.booking.startCode });
     await see(driving, "Fare so far");
 
@@ -163,6 +167,40 @@ test("a toll that takes the fare past 120% needs the rider's approval", async ({
   await button(driving, "Cash collected").click();
   await see(riding, "₹600 paid");
   await snap(riding, "receipt");
+
+  await button(riding, "Back").click();
+  await riding.context().setOffline(true);
+  await tab(riding, "My trips").click();
+  await button(riding, /Zaidpur/).click();
+  await button(riding, /₹600/).click();
+  await see(riding, "Receipt no.");
+});
+
+test("a small phone in Hindi: the rider declines a higher fare, and pays an earlier fee online", async ({
+  world,
+  open
+}) => {
+  const fee = await lateCancel(world);
+  const trip = await world.trip("in_progress", { rider: fee.rider, driver: await world.driver(RAMESH) });
+  await addToll(trip, 140);
+  await end(trip);
+  const small = { language: "hi", viewport: { width: 320, height: 640 } };
+  const page = await openPay(open, trip, small);
+  await see(page, "बढ़ा किराया मंज़ूर है?");
+  await snap(page, "approval-small");
+  await button(page, "मंज़ूर नहीं").click();
+  await see(page, "−₹48");
+  await see(page, "₹602");
+  await snap(page, "declined-small");
+
+  const paying = await openPay(open, fee, small);
+  await see(paying, "अगली यात्रा के साथ");
+  await snap(paying, "fee-small");
+  await button(paying, "₹50 चुकाएँ").click();
+  await button(paying, /UPI ऐप/).click();
+  await button(paying, "भुगतान हो गया").click();
+  await see(paying, "₹50 का भुगतान हुआ");
+  await see(page, "₹552");
 });
 
 test("a driver reports an unpaid trip, and finds it in the week's earnings", async ({ world, open }) => {
@@ -179,7 +217,7 @@ test("a driver reports an unpaid trip, and finds it in the week's earnings", asy
   await snap(page, "unpaid-driver");
   await expect.poll(async () => (await paymentNow(unpaid)).reported).toBe(true);
 
-  await page.getByRole("tab", { name: "Earnings" }).click();
+  await tab(page, "Earnings").click();
   await see(page, "Whole week · 3 trips");
   await see(page, "₹920");
   await snap(page, "earnings");

@@ -14,6 +14,13 @@ export const withinDates = (query, { from, to }) =>
 export const newestFirst = (query, paging) =>
   pageOf(query, { by: ["payments.createdAt", "payments.id"], direction: "desc", ...paging });
 
+const refundsIn = (db, status) => db.selectFrom("refunds").where("refunds.status", "=", status);
+
+const paiseOwed = (db, status) =>
+  refundsIn(db, status)
+    .select(({ fn }) => fn.sum("paise").as("paise"))
+    .whereRef("paymentId", "=", "payments.id");
+
 const selectEntries = (db) =>
   db
     .selectFrom("payments")
@@ -25,11 +32,14 @@ const selectEntries = (db) =>
     .select(["riders.name as riderName", "riders.phone as riderPhone", "driverUsers.phone as driverPhone"])
     .select(["bookings.driverName", "bookings.regNo", "bookings.pickupText", "bookings.dropText"])
     .select(["bookings.fareEstimate", "bookings.waitingCharge", "bookings.tollTotal"])
-    .select("collectors.name as collectorName");
+    .select("collectors.name as collectorName")
+    .select([paiseOwed(db, "pending").as("paiseUnderWay"), paiseOwed(db, "by_hand").as("paiseByHand")]);
 
+// `rows` picks a view's payments. `totals` picks its daily totals; a short to-do list is summed from its rows instead.
 const VIEWS = {
   paid_twice: { rows: (eb) => eb("payments.paidTwiceAt", "is not", null), totals: (eb) => eb("paidTwice", "=", 1) },
-  fees: { rows: (eb) => eb("payments.kind", "=", "fee"), totals: (eb) => eb("kind", "=", "fee") }
+  fees: { rows: (eb) => eb("payments.kind", "=", "fee"), totals: (eb) => eb("kind", "=", "fee") },
+  to_return: { rows: (eb) => eb("payments.id", "in", refundsIn(eb, "by_hand").select("paymentId")) }
 };
 
 export const BOOK_VIEWS = Object.keys(VIEWS);
@@ -52,15 +62,16 @@ const entryView = (row) => ({
   ...paymentView(row),
   ...Object.fromEntries(SHOWN_AS_STORED.map((field) => [field, row[field] ?? undefined])),
   createdAt: iso(row.createdAt),
-  owedToDriver: Boolean(row.owedSince) || undefined
+  owedToDriver: Boolean(row.owedSince) || undefined,
+  refundUnderWay: row.paiseUnderWay / 100 || undefined,
+  toReturnByHand: row.paiseByHand / 100 || undefined
 });
 
 /** A page of the books as rows. `filters` are `view, status, method, from, to`. */
 export const pageOfBooks = (ctx, filters, paging) => newestFirst(filtered(ctx.db, filters), paging);
 
-/** Each fare and fee is counted once, on its own payment and by the day on which that was opened. */
-async function totalsOf(ctx, { view, status, method, from, to }) {
-  const groups = await ctx.db
+const summedDays = (db, { view, status, method, from, to }) =>
+  db
     .selectFrom("paymentTotals")
     .select(["status", "method"])
     .select(({ fn }) => ["count", "charge", "refunded"].map((column) => fn.sum(column).as(column)))
@@ -69,12 +80,15 @@ async function totalsOf(ctx, { view, status, method, from, to }) {
     .$if(Boolean(method), (query) => query.where("method", "=", method))
     .$if(Boolean(from), (query) => query.where("day", ">=", from))
     .$if(Boolean(to), (query) => query.where("day", "<=", to))
-    .groupBy(["status", "method"])
-    .execute();
+    .groupBy(["status", "method"]);
 
+/** Each fare and fee is counted once, on its own payment and by the day on which that was opened. */
+async function totalsOf(ctx, filters) {
+  const select = filters.view && !VIEWS[filters.view].totals ? filtered : summedDays;
+  const groups = await select(ctx.db, filters).execute();
   const totals = { count: 0, cash: 0, digital: 0, unpaid: 0, refunded: 0 };
   for (const group of groups) {
-    totals.count += group.count;
+    totals.count += group.count ?? 1;
     totals.refunded += group.refunded;
     totals[moneyKindOf(group)] += group.charge - group.refunded;
   }
@@ -88,7 +102,7 @@ export function moneyKindOf({ status, method }) {
 
 export async function listBooks(ctx, { cursor, ...filters }) {
   const { rows, next } = await pageOfBooks(ctx, filters, { cursor });
-  return { items: rows.map(entryView), next, totals: await totalsOf(ctx, filters) };
+  return { items: rows.map(entryView), next, totals: cursor ? undefined : await totalsOf(ctx, filters) };
 }
 
 export async function showEntry(ctx, id) {
@@ -102,12 +116,8 @@ export async function showEntry(ctx, id) {
     .where("paymentId", "=", id)
     .orderBy("position")
     .execute();
-  const refunds = await ctx.db.selectFrom("refunds").selectAll().where("paymentId", "=", id).execute();
-  const owed = (status) => refunds.reduce((sum, each) => sum + (each.status === status ? each.paise : 0), 0) / 100;
   return {
     ...entryView(row),
-    refundUnderWay: owed("pending") || undefined,
-    toReturnByHand: owed("by_hand") || undefined,
     records: records.map((record) => ({ ...record, amount: record.paise / 100, createdAt: iso(record.createdAt) }))
   };
 }

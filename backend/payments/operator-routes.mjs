@@ -41,6 +41,8 @@ const entryFields = {
   carriedById: string,
   collectorName: string,
   owedToDriver: boolean,
+  refundUnderWay: number,
+  toReturnByHand: number,
   riderName: string,
   riderPhone: string,
   driverName: string,
@@ -57,8 +59,6 @@ const record = object(
 
 const detailedEntry = paymentSchemaWith({
   ...entryFields,
-  refundUnderWay: number,
-  toReturnByHand: number,
   records: array(record)
 });
 
@@ -83,7 +83,7 @@ const ADJUSTMENTS = {
 
 export async function operatorPaymentRoutes(app) {
   read(app, "/operator/payments", {
-    summary: "Payments, newest first, with the totals of all that match",
+    summary: "Payments, newest first; the first page has the totals of all that match",
     roles,
     query: object({}, { ...filters, cursor }),
     reply: listOf(paymentSchemaWith(entryFields), { totals }),

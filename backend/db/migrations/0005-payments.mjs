@@ -94,6 +94,7 @@ async function createProcessorWork(db) {
     await addIndex(db, table, ["paymentId"]).execute();
     await addSparseIndex(db, table, ["nextCheckAt"]).execute();
   }
+  await addIndex(db, "refunds", ["status", "paymentId"]).execute();
 }
 
 export async function up(db) {

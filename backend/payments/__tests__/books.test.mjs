@@ -53,6 +53,7 @@ test("the operator's filters give matching rows and totals, with each fee counte
     "to=2027-03-10": [2, 510, 0, 0],
     "from=2027-03-11&to=2027-03-11": [2, 0, 460, 460],
     "view=fees&status=paid": [1, 50, 0, 0],
+    "view=to_return": [1, 0, 460, 0],
     "view=paid_twice": [1, 0, 460, 0],
     "view=paid_twice&method=cash": [0, 0, 0, 0]
   };

@@ -162,6 +162,7 @@ export const payments = {
     pending: "Unpaid",
     paid: "Paid",
     paid_twice: "Paid twice",
+    to_return: "To hand back",
     fees: "Cancellation fees",
     refunded: "Refunded",
     waived: "Waived",

@@ -162,6 +162,7 @@ export const payments = {
     pending: "बाकी",
     paid: "चुकाए गए",
     paid_twice: "दो बार भुगतान",
+    to_return: "लौटाना बाकी",
     fees: "रद्द करने के शुल्क",
     refunded: "लौटाया",
     waived: "माफ़",

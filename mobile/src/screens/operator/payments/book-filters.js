@@ -12,6 +12,7 @@ const VIEWS = {
   pending: { status: "pending" },
   paid: { status: "paid" },
   paid_twice: { view: "paid_twice" },
+  to_return: { view: "to_return" },
   fees: { view: "fees" },
   refunded: { status: "refunded" }
 };
