@@ -6,6 +6,7 @@ import { hasLocationPermission } from "./location";
 import { pointOf } from "./point-of";
 
 const TASK = "driver-position";
+const EARLIEST_SHARE = 0.8;
 
 let tracking = null;
 let lastSwitch = Promise.resolve();
@@ -17,7 +18,7 @@ const stopService = () => inTurn(() => tracking ?? Location.stopLocationUpdatesA
 TaskManager.defineTask(TASK, async ({ data }) => {
   if (!tracking) return stopService();
   const newest = data?.locations?.at(-1);
-  await (newest ? tracking.onPosition(pointOf(newest)) : tracking.check());
+  await (newest ? tracking.report(newest) : tracking.check());
 });
 
 /**
@@ -25,31 +26,48 @@ TaskManager.defineTask(TASK, async ({ data }) => {
  * shows `notice`. Returns the function that stops it.
  */
 export function trackPosition({ everyMs, notice, onPosition, onDenied }) {
-  let started = false;
+  let hasService = false;
+  let isReading = false;
+  let reportedAt = -Infinity;
 
-  // Android lets the service start only while the app is in front, so a failed start is tried again.
+  // iOS takes no interval, and reports every second.
+  function report(fix) {
+    if (tracking !== mine || Math.abs(Date.now() - reportedAt) < everyMs * EARLIEST_SHARE) return undefined;
+    reportedAt = Date.now();
+    return onPosition(pointOf(fix));
+  }
+
+  async function startService() {
+    await Location.startLocationUpdatesAsync(TASK, {
+      accuracy: Location.Accuracy.High,
+      activityType: Location.ActivityType.AutomotiveNavigation,
+      timeInterval: everyMs,
+      distanceInterval: 0,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: { notificationTitle: notice.title, notificationBody: notice.body, killServiceOnDestroy: true }
+    });
+    hasService = true;
+  }
+
+  async function readOnce() {
+    if (isReading) return;
+    isReading = true;
+    const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+    const fix = await Location.getCurrentPositionAsync(options).catch(() => null);
+    isReading = false;
+    if (fix) report(fix);
+  }
+
+  // Android starts the service only while the app is in front, and Expo Go never: until it runs, the app reads for itself.
   const check = () =>
     inTurn(async () => {
       if (tracking !== mine) return;
-      if (!(await hasLocationPermission())) return void onDenied();
-      if (started) return;
-      await Location.startLocationUpdatesAsync(TASK, {
-        accuracy: Location.Accuracy.High,
-        activityType: Location.ActivityType.AutomotiveNavigation,
-        timeInterval: everyMs,
-        distanceInterval: 0,
-        pausesUpdatesAutomatically: false,
-        showsBackgroundLocationIndicator: true,
-        foregroundService: {
-          notificationTitle: notice.title,
-          notificationBody: notice.body,
-          killServiceOnDestroy: true
-        }
-      });
-      started = true;
+      if (!(await hasLocationPermission())) onDenied();
+      else if (!hasService) await startService().catch(() => void readOnce());
     });
 
-  const mine = { onPosition, check };
+  const mine = { report, check };
   tracking = mine;
   check();
   const timer = setInterval(check, everyMs);

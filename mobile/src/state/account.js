@@ -35,7 +35,7 @@ async function closeSession({ expired = false } = {}) {
   closeKept();
   loadBookings();
   clearReads();
-  await Promise.all([closing, sessionVault.clear(), expired || setReminders([])]);
+  await Promise.all([closing, sessionVault.clear(), setReminders([])]);
 }
 
 /** Picks up where the app left off, from the phone alone. */
@@ -90,5 +90,5 @@ export async function wipeUserData() {
   const userId = lastUserId;
   await signOut();
   erasePhotosOf(userId);
-  await Promise.all([keptStorageOf(userId).clear(), queueStorageOf(userId).clear(), setReminders([])]);
+  await Promise.all([keptStorageOf(userId).clear(), queueStorageOf(userId).clear()]);
 }

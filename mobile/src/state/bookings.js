@@ -69,7 +69,8 @@ let lastTap = null;
 export function bookRide(trip, shown) {
   const key = JSON.stringify([useSession.getState().user.id, trip]);
   if (lastTap?.key !== key || performance.now() - lastTap.at > DOUBLE_TAP_MS) {
-    const waiting = useQueue.getState().actions.find((action) => isSameTrip(action, trip));
+    // A family may want two cars for the same hour, but nobody can have two instant rides.
+    const waiting = !trip.scheduledAt && useQueue.getState().actions.find((action) => isSameTrip(action, trip));
     lastTap = {
       key,
       at: performance.now(),

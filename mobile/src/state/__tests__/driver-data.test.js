@@ -7,7 +7,7 @@ import Toast from "react-native-toast-message";
 import { MINUTE } from "@rules/india-time.mjs";
 import { useBooking } from "../bookings";
 import { setOnline, useDriverState } from "../driver-duty";
-import { iso, list, NOW, openApp, pass, sampleBooking, signedInPhone } from "./running-app";
+import { iso, list, NOW, openApp, pass, sampleBooking, signedInPhone } from "@/testing/running-app";
 
 const { tasks } = jest.requireMock("expo-task-manager");
 
@@ -49,6 +49,15 @@ test("going online starts the foreground service, and going off duty stops it", 
   await act(() => setOnline(false));
   await pass();
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith("driver-position");
+});
+
+test("where the service cannot start, positions still go while the app is open", async () => {
+  const server = await driverPhone(true);
+  for (let tries = 0; tries < 3; tries++)
+    Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error("No service"));
+  await openApp();
+  await pass(11);
+  expect(server.sent(POSITION)).toHaveLength(2);
 });
 
 test("a driver cannot go online without the location permission", async () => {

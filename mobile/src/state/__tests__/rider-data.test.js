@@ -11,7 +11,7 @@ import { useConnection } from "../connection";
 import { useNearbyPlaces, usePlaceSearch } from "../places";
 import { useFares, useSavedPlaces } from "../reads";
 import { useSession } from "../session";
-import { iso, list, NOW, openApp, pass, sampleBooking, signedInPhone } from "./running-app";
+import { iso, list, NOW, openApp, pass, sampleBooking, signedInPhone } from "@/testing/running-app";
 
 const RIDER = { id: "r1", role: "rider" };
 const { pickup, drop } = sampleBooking();

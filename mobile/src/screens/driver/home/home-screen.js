@@ -1,6 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import Power from "lucide-react-native/icons/power";
 import Radar from "lucide-react-native/icons/radar";
+import { useWindowDimensions } from "react-native";
 
 import { formatRegNo } from "@rules/driver-papers.mjs";
 import { Button } from "@/components/button";
@@ -23,8 +24,11 @@ import { OnlineSwitch } from "./online-switch";
 import { ScheduledJobs } from "./scheduled-jobs";
 import { TodayFigures } from "./today-figures";
 
+const ROOM_FOR_BRAND = 360;
+
 export function DriverHomeScreen() {
   const t = useText();
+  const { width } = useWindowDimensions();
   const user = useUser();
   const { profile, standing, canWork, error, refetch } = useDriverProfile();
   const { online, trip, isAvailable, locationLost } = useDriverState();
@@ -35,8 +39,8 @@ export function DriverHomeScreen() {
 
   return (
     <Screen
-      brand
-      title={profile?.name || user?.name || t("driver.home")}
+      brand={width >= ROOM_FOR_BRAND}
+      title={(profile?.name || user?.name)?.split(" ")[0] || t("driver.home")}
       subtitle={profile?.vehicle && formatRegNo(profile.vehicle.regNo)}
       right={<OnlineSwitch online={online} disabled={!canWork && !online} busy={switching.busy} onPress={toggle} />}
     >
