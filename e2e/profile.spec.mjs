@@ -1,4 +1,5 @@
 import { PICKUP } from "../backend/testing/samples.mjs";
+import { DAY } from "../rules/india-time.mjs";
 import { button, expect, field, heading, option, see, snap, tab, test, text } from "./support/fixtures.mjs";
 import { bookingsOf } from "./support/riding.mjs";
 
@@ -187,4 +188,25 @@ test("a crashed screen offers a way back, and loses no queued action", async ({ 
   await button(page, "Go to home").click();
   await expect(tab(page, "Profile")).toBeVisible();
   await expect.poll(() => operator.get("/me")).toMatchObject({ name: "Night desk" });
+});
+
+test("a trip still opens for the others once its rider or its driver is erased", async ({ world, open }) => {
+  const [riderLeft, driverLeft] = [await world.trip("completed"), await world.trip("completed")];
+  for (const leaving of [riderLeft.rider, driverLeft.driver]) await leaving.post("/me/deletion");
+  await world.advance(28 * DAY);
+
+  const operator = await world.operator();
+  const ofRider = { id: riderLeft.booking.id, paths: [[riderLeft.driver, "/driver/collect"]] };
+  const ofDriver = {
+    id: driverLeft.booking.id,
+    paths: ["/rider/trip", "/rider/pay"].map((at) => [driverLeft.rider, at])
+  };
+  for (const { id, paths } of [ofRider, ofDriver]) {
+    for (const [reader, at] of [...paths, [operator, "/operator/booking"], [operator, "/operator/payment"]]) {
+      const page = await open(reader, { path: `${at}/${id}`, language: "en" });
+      await see(page, "₹460");
+      await expect(text(page, /undefined|null|missing/)).toHaveCount(0);
+      await page.close();
+    }
+  }
 });

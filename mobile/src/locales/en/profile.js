@@ -91,10 +91,10 @@ export const profile = {
     driverLocation: {
       title: "Who sees a driver's location",
       items: [
-        "While you are online, your phone sends its location, even with the screen off.",
+        "While you are online or on a trip, your phone sends its location, even with the screen off.",
         "Our office, your rider and anyone who gets the trip's link see it.",
         "Google sees the area on screen when its map is shown.",
-        "We keep only your last position. Sending stops when you go offline."
+        "We keep only your last position. Off duty, nothing is sent."
       ]
     },
     kept: {

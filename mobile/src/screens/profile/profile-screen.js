@@ -23,12 +23,6 @@ import { useUser } from "@/state/user";
 import { DeleteDataButton } from "./delete-data-button";
 import { NameDialog } from "./name-dialog";
 
-// Each in its own script, so that it can be found from the other.
-const LANGUAGES = [
-  { value: "hi", label: "हिन्दी" },
-  { value: "en", label: "English" }
-];
-
 const PRIVACY = { name: "privacy", icon: LockKeyhole, href: "/privacy" };
 const LINKS = {
   rider: [{ name: "savedPlaces", icon: Bookmark, href: "/rider/saved-places" }, PRIVACY],
@@ -45,10 +39,11 @@ export function ProfileScreen() {
   const language = useLanguage();
   const user = useUser();
   if (!user) return null;
+  const languages = Object.entries(t("common.languages")).map(([value, label]) => ({ value, label }));
   return (
     <Screen brand title={t("common.tabs.profile")} subtitle={t(`signIn.roles.${user.role}`)}>
       <NameCard user={user} />
-      <Choice label={t("profile.language")} options={LANGUAGES} value={language} onChange={changeLanguage} />
+      <Choice label={t("profile.language")} options={languages} value={language} onChange={changeLanguage} />
       {LINKS[user.role].map(({ name, icon, href }) => (
         <Tile
           key={name}

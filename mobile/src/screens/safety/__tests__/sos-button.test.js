@@ -3,11 +3,12 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Share } from "react-native";
 import { api } from "@/services/api";
+import { currentPosition } from "@/services/location";
 import { useSession } from "@/state/session";
 import { SosButton } from "../sos-button";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn() }));
-jest.mock("@/services/location", () => ({ hasLocationPermission: async () => false }));
+jest.mock("@/services/location", () => ({ hasLocationPermission: async () => true, currentPosition: jest.fn() }));
 
 const PATIENCE = { timeout: 30_000 };
 const BOOKING = {
@@ -34,6 +35,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   useSession.setState({ language: "en" });
   openURL.mockResolvedValue(true);
+  currentPosition.mockReturnValue(new Promise(() => {}));
   jest.spyOn(Share, "share").mockResolvedValue({});
 });
 
@@ -65,10 +67,15 @@ test("an alert or a dialler that fails is shown, never passed over", async () =>
   await screen.findByText("Our office has been alerted.", {}, PATIENCE);
 });
 
-test("only sharing neither dials nor alerts", async () => {
+test("only sharing neither dials nor alerts, and gives the phone's own position once it is known", async () => {
+  currentPosition.mockResolvedValue({ lat: 26.7, lng: 81.4 });
   openSos(async () => ({ url: "https://taxi.example/t/abc" }));
   press("Only share the trip");
-  await screen.findByText(/^My taxi trip.*Follow the car: https:\/\/taxi.example\/t\/abc$/s, {}, PATIENCE);
+  await screen.findByText(
+    /^My taxi trip.*I am here: \S+q=26.70000,81.40000.*Follow the car: https:\/\/taxi.example\/t\/abc$/s,
+    {},
+    PATIENCE
+  );
   expect(api.post.mock.calls).toEqual([["/bookings/b1/share"]]);
   expect(openURL).not.toHaveBeenCalled();
 });
