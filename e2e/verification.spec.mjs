@@ -255,7 +255,7 @@ test("a paper is renewed before it lapses, and one that lapsed takes the driver 
 
   const desk = await open(await world.operator(), LAPTOP);
   await button(desk, /New papers/).click();
-  await see(desk, "Was: 22 Mar 2027");
+  await expect(text(desk, "Was: 22 Mar 2027")).toBeInViewport();
   await snap(desk, "verification-renewal-laptop");
   await button(desk, "Approve").click();
   await expect(text(page, "Your new papers are with the operator")).toHaveCount(0);
@@ -326,4 +326,24 @@ test("papers that change under the operator's eyes must be looked at again", asy
   await button(page, "I have checked them").click();
   await button(page, "Approve").click();
   await see(page, "Someone Else: papers approved.");
+});
+
+test("an approved driver who changes the vehicle is warned, then waits again", async ({ world, open }) => {
+  // As narrow as a 360-wide phone is with its text at 130%.
+  const page = await open(await world.driver(), { at: PICKUP, viewport: { width: 277, height: 554 } });
+  await tab(page, "Profile").click();
+  await button(page, /My documents/).click();
+  await see(page, "You are verified");
+  await snap(page, "verification-approved-narrow");
+  await button(page, /^Vehicle/).click();
+  await field(page, "Vehicle number").fill("UP 32 ZZ 9999");
+  await snap(page, "verification-vehicle-narrow");
+  await button(page, "Continue").click();
+  await button(page, "Send for verification").click();
+  await see(page, "This needs a new verification");
+  await snap(page, "verification-warning-narrow");
+  await button(page, "Send anyway").click();
+  await expect(text(page, "Awaiting verification")).toBeInViewport();
+  await expect(onlineSwitch(page)).toBeDisabled();
+  await snap(page, "verification-pending-narrow");
 });

@@ -5,6 +5,7 @@ export const verification = {
   notAdded: "Not added",
   years: { one: "%{count} year", other: "%{count} years" },
   sentAt: "Sent: %{when}",
+  noRidesYet: "No rides for now",
   seePapers: "See my papers",
   tapToChange: "Tap one to change or renew it",
   notSent: "Your papers were not sent",
@@ -44,7 +45,7 @@ export const verification = {
     licenceNo: "Licence number",
     expiresOn: "Valid till",
     upiId: "UPI ID",
-    vehicle: { regNo: "Vehicle number", vehicleClass: "Type of vehicle", seats: "Seats for passengers" }
+    vehicle: { regNo: "Vehicle number", vehicleClass: "Type of vehicle", seats: "Seats for riders" }
   },
   photo: {
     take: "Take photo",

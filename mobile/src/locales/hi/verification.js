@@ -5,6 +5,7 @@ export const verification = {
   notAdded: "नहीं जोड़ा",
   years: { one: "%{count} साल", other: "%{count} साल" },
   sentAt: "भेजे: %{when}",
+  noRidesYet: "अभी सवारी नहीं मिलेगी",
   seePapers: "मेरे कागज़ देखें",
   tapToChange: "बदलने या नया भेजने के लिए दबाएँ",
   notSent: "आपके कागज़ नहीं गए",

@@ -4,6 +4,7 @@ import { Button } from "@/components/button";
 import { Awaiting } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { Heading } from "@/components/text";
+import { Tile } from "@/components/tile";
 import { useText } from "@/locales";
 import { latestPapers, previewOf } from "@/state/application-form";
 import { useDriverProfile } from "@/state/driver-profile";
@@ -18,14 +19,18 @@ export function StatusScreen() {
   const isSending = unsent && !unsent.refusal;
   const goHome = () => router.dismissTo("/driver");
   return (
+    // Keyed, so that the news at the top is in view after each sending.
     <Screen
+      key={unsent?.id}
       back
       title={t("verification.title")}
-      right={standing && !canWork && <OnlineSwitch disabled online={false} />}
       footer={canWork && <Button icon={House} label={t("common.goHome")} onPress={goHome} />}
     >
       {!standing && <Awaiting query={{ error, refetch }} />}
       <VerificationCard inFull />
+      {profile && !canWork && (
+        <Tile title={t("verification.noRidesYet")} right={<OnlineSwitch disabled online={false} />} />
+      )}
       {papers && !isSending && <Heading>{t("verification.tapToChange")}</Heading>}
       {papers && <PaperList papers={papers} onEdit={isSending ? undefined : openForm} />}
     </Screen>

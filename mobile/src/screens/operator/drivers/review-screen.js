@@ -50,7 +50,7 @@ export function ReviewPane({ id }) {
   return review.driver ? <Review {...review} /> : <Awaiting query={review.query} />;
 }
 
-const isAbout = ({ photoField, fields }, { item }) =>
+const isAbout = ({ photoField, fields }, item) =>
   PAPER_ITEMS[item].some((field) => field === photoField || fields.includes(field));
 
 function Review({ driver, now, concerns, isWaiting }) {
@@ -60,6 +60,9 @@ function Review({ driver, now, concerns, isWaiting }) {
   const changed = earlier && changedItems(earlier, papers);
   const missing = concerns.filter(({ kind }) => kind === "missing").map(({ item }) => item);
   const warnings = concerns.filter(({ kind }) => kind !== "missing" && kind !== "no_expiry");
+  const given = SECTIONS.filter((section) => isGiven(papers, section) || isGiven(earlier, section));
+  const hasChanged = (section) => changed?.some((item) => isAbout(section, item));
+  const sections = [...given.filter(hasChanged), ...given.filter((section) => !hasChanged(section))];
   const { tripCount, ratingAvg = "–", strikes } = driver;
   return (
     <>
@@ -98,13 +101,13 @@ function Review({ driver, now, concerns, isWaiting }) {
           <Notice key={at} tone="danger" message={reasonText(reason)} />
         ))}
       </Card>
-      {SECTIONS.filter((section) => isGiven(papers, section) || isGiven(earlier, section)).map((section) => (
+      {sections.map((section) => (
         <ReviewSection
           key={section.name}
           section={section}
           papers={papers}
           earlier={earlier}
-          concerns={concerns.filter((concern) => concern.kind !== "missing" && isAbout(section, concern))}
+          concerns={concerns.filter((concern) => concern.kind !== "missing" && isAbout(section, concern.item))}
         />
       ))}
       <DriverHistory id={driver.userId} />
