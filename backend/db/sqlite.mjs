@@ -28,6 +28,28 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** Rows are read as arrays and named here: the addon takes several times longer to build a wide object itself. */
+function prepareStatement(file, text) {
+  const statement = file.prepare(text);
+  if (!statement.reader) return statement;
+  let names = [];
+  let blank;
+
+  function nameValues(values) {
+    // A migration can widen "select *" after it was prepared.
+    if (names.length !== values.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let at = 0; at < values.length; at++) if (values[at] !== null) row[names[at]] = values[at];
+    return row;
+  }
+
+  statement.raw();
+  return { reader: true, all: (parameters) => statement.all(parameters).map(nameValues) };
+}
+
 export function sqliteDialect(path) {
   const file = new Database(path);
   file.pragma("journal_mode = WAL");
@@ -35,7 +57,7 @@ export function sqliteDialect(path) {
   file.pragma("synchronous = FULL");
   file.pragma("secure_delete = FAST");
 
-  const statements = new LRUCache({ max: 1000, memoMethod: (text) => file.prepare(text) });
+  const statements = new LRUCache({ max: 1000, memoMethod: (text) => prepareStatement(file, text) });
   const config = { database: { prepare: (text) => statements.memo(text), close: () => file.close() } };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => Object.assign(new ImmediateDriver(config), { file }),

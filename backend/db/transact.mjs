@@ -1,5 +1,26 @@
+import { SqliteAdapter } from "kysely";
+import { createGroupCommit } from "./group-commit.mjs";
+
 const DEADLOCK = "40P01";
 const MOST_TRIES = 4;
+
+const retryingDeadlocks = (db) => async (work) => {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await db.transaction().execute(work);
+    } catch (error) {
+      if (error.code !== DEADLOCK || tries === MOST_TRIES) throw error;
+    }
+  }
+};
+
+const runners = new WeakMap();
+
+function runnerOf(db) {
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
+  if (!runners.has(db)) runners.set(db, isSqlite ? createGroupCommit(db) : retryingDeadlocks(db));
+  return runners.get(db);
+}
 
 /**
  * Runs `work` with a context whose `db` is one transaction and whose `now()` stands still; joins one that is open.
@@ -7,14 +28,8 @@ const MOST_TRIES = 4;
  */
 export async function transact(ctx, work) {
   if (ctx.db.isTransaction) return work(ctx);
-  for (let tries = 1; ; tries++) {
-    try {
-      return await ctx.db.transaction().execute((db) => {
-        const now = ctx.now();
-        return work({ ...ctx, db, now: () => now });
-      });
-    } catch (error) {
-      if (error.code !== DEADLOCK || tries === MOST_TRIES) throw error;
-    }
-  }
+  return runnerOf(ctx.db)(async (db) => {
+    const now = ctx.now();
+    return work({ ...ctx, db, now: () => now });
+  });
 }

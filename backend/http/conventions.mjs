@@ -28,5 +28,7 @@ export async function applyConventions(app) {
     done();
   });
   await app.register(etag, { hashFn: (payload) => hash("sha1", payload, "base64url").slice(0, 16) });
-  await app.register(compress, { encodings: ["gzip"], threshold: 400, globalDecompression: false });
+  // Most replies are about a kilobyte, and setting up zlib's default 256 KB of tables costs more than deflating them.
+  const zlibOptions = { windowBits: 12, memLevel: 4, chunkSize: 2048 };
+  await app.register(compress, { encodings: ["gzip"], threshold: 400, zlibOptions, globalDecompression: false });
 }
