@@ -29,11 +29,13 @@ test("an advance booking is followed to its end in the demo", async ({ world, op
     await button(page, "To an hour before my trip").click();
     await see(page, /Your taxi for 11 Mar, 6:00 am is fixed/);
     await snap(page, "demo");
+    await choose(page, "Waits");
     await button(page, "To my pickup time").click();
     await expect(button(page, "To my pickup time")).toBeHidden();
   });
   await tab(page, "Home").click();
-  await see(page, "Simulated Driver");
+  await see(page, "Tell the driver this code");
+  await withControls(page, () => choose(page, "Drives"));
   // The trip would play by itself; the test only hurries it.
   const hurry = () => world.advance(30_000).then(() => bookingsOf(rider));
   await expect.poll(hurry).toMatchObject([{ status: "completed", payment: { status: "paid" } }]);
