@@ -1,3 +1,5 @@
+const unusedModules = require("./unused-modules");
+
 const ES_MODULE_PACKAGES = "react-native|@react-native|expo|@expo|@sentry|sentry-expo|standard-navigation|make-plural";
 
 function project(platform) {
@@ -13,6 +15,7 @@ function project(platform) {
     modulePaths: ["<rootDir>/node_modules"],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      [`^(${unusedModules.join("|")})$`]: "<rootDir>/src/testing/empty-module.js",
       "^@/(.*)$": "<rootDir>/src/$1",
       "^@rules/(.*)$": "<rootDir>/../rules/$1",
       "^dayjs(.*)$": "<rootDir>/node_modules/dayjs$1",

@@ -1,0 +1,2 @@
+// Stands in for each of unused-modules.js.
+module.exports = {};
