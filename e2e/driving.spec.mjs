@@ -62,6 +62,12 @@ test("without the location permission a driver is taken off duty, and cannot go 
   await expect(onlineSwitch(page)).not.toBeChecked();
   await expect.poll(async () => (await driver.get(`/drivers/${driver.id}`)).online).toBe(false);
   await snap(page, "driver-no-location");
+
+  await onlineSwitch(page).click();
+  await page.getByRole("dialog").getByRole("button").first().click();
+  await expect(onlineSwitch(page)).toBeEnabled();
+  await expect(onlineSwitch(page)).not.toBeChecked();
+  expect((await driver.get(`/drivers/${driver.id}`)).online).toBe(false);
 });
 
 test("scheduled jobs are listed by day, and giving one up warns of the strike", async ({ world, open }) => {

@@ -23,6 +23,8 @@ export const rideActions = {
   cancel: {
     request: ({ bookingId, reason }) => post(bookingId, "cancel", { reason }),
     undoes: true,
+    // A driver hears of the strike, or the suspension, at once.
+    reads: ({ by }) => (by === "driver" ? ["/notifications"] : []),
     overBooking: moveOn(["waiting", "unconfirmed", "requested", "searching", "assigned", "arrived"], ({ payload }) => ({
       status: "cancelled",
       cancelledBy: payload.by,
