@@ -99,6 +99,11 @@ test("with location denied, a rider types the pickup and pins a village that is 
   expect(drop.text).toBe("Sikar");
   expect(pickup.lat).toBeGreaterThan(town.lat);
   expect(straightKm(pickup, town)).toBeCloseTo(1, 1);
+
+  await button(page, "Back").click();
+  await snap(page, "home-last-pickup");
+  await button(page, /Same as last time/).click();
+  await expect(button(page, "Change pickup")).toBeVisible();
 });
 
 test("a party too big for the car is offered a bigger one", async ({ world, open }) => {
@@ -164,4 +169,17 @@ test("location is explained before it is asked for, and a refusal leaves typing"
   await page.getByRole("dialog").getByRole("button").first().click();
   await see(page, "Location is off for this app.");
   await expect(button(page, "Type the pickup place")).toBeEnabled();
+});
+
+test("the vehicle sheet pulls down to show more of the route", async ({ world, open }) => {
+  const { page } = await openSetup({ world, open });
+  const map = page.getByTestId("map").filter({ visible: true }).last();
+  await option(page, /^Hatchback/).hover();
+  const [card, before] = [await option(page, /^Hatchback/).boundingBox(), await map.boundingBox()];
+  await page.mouse.move(180, card.y - 10);
+  await page.mouse.down();
+  await page.mouse.move(180, card.y + 190, { steps: 10 });
+  await page.mouse.up();
+  await expect.poll(async () => (await map.boundingBox()).height).toBeGreaterThan(before.height + 100);
+  await snap(page, "sheet-lowered");
 });

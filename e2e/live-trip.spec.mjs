@@ -13,7 +13,7 @@ test("Check 11: late cancellation", async ({ world, open }) => {
   await world.advance(6 * MINUTE);
   await see(page, "Cancellation fee: ₹50");
   await snap(page, "cancel-fee");
-  await button(page, "Cancel and pay ₹50").click();
+  await button(page, "Cancel with the ₹50 fee").click();
   await see(page, "You cancelled this trip");
   await expect(button(page, /^Cancellation fee: ₹50/)).toBeVisible();
   await snap(page, "cancelled");

@@ -19,14 +19,17 @@ export const text = (page, words) =>
 
 export const see = (page, words) => expect(text(page, words).first()).toBeVisible();
 
-export async function expectAccessible(page) {
+async function seriousFindings(page) {
   // Legacy mode works without opening a second page.
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const findings = violations
+  return violations
     .filter(({ impact }) => SERIOUS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
-  expect(findings, `axe findings at ${page.url()}`).toEqual([]);
 }
+
+/** Tried again while it fails, because axe reads a toast that is fading in as low contrast. */
+export const expectAccessible = (page) =>
+  expect.poll(() => seriousFindings(page), `axe findings at ${page.url()}`).toEqual([]);
 
 /** Checks the screen with axe, and saves its picture as `name`.png when SHOTS_DIR is set. */
 export async function snap(page, name) {

@@ -26,7 +26,7 @@ export function Placeholder({ icon, tone, title, message, action }) {
   );
 }
 
-export function Loading() {
+function Loading() {
   const t = useText();
   return (
     <Column center style={styles.middle}>

@@ -5,7 +5,7 @@ import { useSession } from "@/state/session";
 export const stackOptions = { headerShown: false, contentStyle: { backgroundColor: palette.page } };
 
 /** The one part of the app that this session may be in. */
-export function useHomePath() {
+function useHomePath() {
   return useSession(({ token, user }) => {
     if (!token || !user) return "/sign-in";
     if (user.deletionRequestedAt) return "/keep-account";

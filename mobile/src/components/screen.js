@@ -25,7 +25,7 @@ export function goBack() {
 }
 
 /** The frame of every screen: a header, a body that scrolls, and a footer that stays in view. */
-export function Screen({ scroll = true, wide, detail, footer, children, ...header }) {
+export function Screen({ scroll = true, wide, detail, detailFooter, footer, children, ...header }) {
   const isWide = useIsWide() && wide;
   const insets = useSafeAreaInsets();
   const paddingBottom = use(AboveTabBar) ? 0 : insets.bottom;
@@ -38,11 +38,7 @@ export function Screen({ scroll = true, wide, detail, footer, children, ...heade
           {children}
         </Column>
       )}
-      {footer && (
-        <Column gap={space.close} style={styles.footer}>
-          {footer}
-        </Column>
-      )}
+      <Footer>{footer}</Footer>
     </>
   );
   return (
@@ -52,7 +48,10 @@ export function Screen({ scroll = true, wide, detail, footer, children, ...heade
         {isWide && detail ? (
           <View style={styles.panes}>
             <View style={styles.listPane}>{main}</View>
-            <Body>{detail}</Body>
+            <View style={styles.page}>
+              <Body>{detail}</Body>
+              <Footer>{detailFooter}</Footer>
+            </View>
           </View>
         ) : (
           main
@@ -94,6 +93,16 @@ function Body({ children }) {
     >
       {children}
     </ScrollView>
+  );
+}
+
+function Footer({ children }) {
+  return (
+    Boolean(children) && (
+      <Column gap={space.close} style={styles.footer}>
+        {children}
+      </Column>
+    )
   );
 }
 

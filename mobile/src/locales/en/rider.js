@@ -8,6 +8,7 @@ export const rider = {
     saved: "Saved places",
     addPlace: "Add a place: %{name}",
     tripTo: "Trip to %{place}",
+    lastPickup: "Same as last time",
     typePickup: "Type the pickup place",
     changePickup: "Change pickup"
   },
@@ -163,7 +164,7 @@ export const rider = {
     },
     callDriver: "Call the driver",
     confirm: "Cancel the trip",
-    confirmWithFee: "Cancel and pay %{fee}",
+    confirmWithFee: "Cancel with the %{fee} fee",
     keep: "Keep the trip"
   },
   ended: {

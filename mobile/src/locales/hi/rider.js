@@ -8,6 +8,7 @@ export const rider = {
     saved: "सहेजी हुई जगहें",
     addPlace: "जगह जोड़ें: %{name}",
     tripTo: "%{place} की यात्रा",
+    lastPickup: "पिछली बार वाली जगह",
     typePickup: "जगह का नाम लिखें",
     changePickup: "जगह बदलें"
   },
@@ -162,7 +163,7 @@ export const rider = {
     },
     callDriver: "ड्राइवर को कॉल करें",
     confirm: "यात्रा रद्द करें",
-    confirmWithFee: "%{fee} देकर रद्द करें",
+    confirmWithFee: "%{fee} शुल्क के साथ रद्द करें",
     keep: "यात्रा रहने दें"
   },
   ended: {

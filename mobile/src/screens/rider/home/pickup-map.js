@@ -1,4 +1,5 @@
 import { router, useFocusEffect } from "expo-router";
+import History from "lucide-react-native/icons/history";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useCallback } from "react";
@@ -9,21 +10,26 @@ import { Icon, IconDisc } from "@/components/icon";
 import { Row } from "@/components/layout";
 import { TripMap } from "@/components/map/trip-map";
 import { Text } from "@/components/text";
+import { Tile } from "@/components/tile";
 import { Touchable } from "@/components/touchable";
 import { END_LOOKS } from "@/components/trip-ends";
 import { corner, palette, size, space } from "@/design/tokens";
 import { useText } from "@/locales";
+import { shortPlace } from "@/locales/format";
 import { useLocate } from "@/screens/place-picker/use-locate";
+import { useKnownBookings } from "@/state/bookings";
 import { refreshHere } from "@/state/here";
 import { choosePickup } from "@/state/trip-draft";
 import { usePickup } from "../use-pickup";
 
 const typePickup = () => router.navigate("/rider/pickup");
 
-/** The map around the pickup, or the two ways to set one. */
+/** The map around the pickup, or the ways to set one. */
 export function PickupMap() {
   const t = useText();
   const { pickup, isLocating } = usePickup();
+  // Offered, never assumed: the rider may still be where that trip ended.
+  const lastPickup = useKnownBookings()[0]?.pickup;
   const locate = useLocate(() => choosePickup(undefined));
   const problem = locate.error && t(`rider.place.gpsProblem.${locate.error.code}`);
   useFocusEffect(useCallback(() => void refreshHere(), []));
@@ -31,12 +37,23 @@ export function PickupMap() {
   if (!pickup) {
     return (
       <Card gap={space.close} style={styles.asking}>
-        <Row style={styles.middle}>
-          <IconDisc {...END_LOOKS.pickup} size={56} />
-        </Row>
+        {!lastPickup && (
+          <Row style={styles.middle}>
+            <IconDisc {...END_LOOKS.pickup} size={56} />
+          </Row>
+        )}
         <Text center size="title">
           {t("rider.whereFrom")}
         </Text>
+        {lastPickup && (
+          <Tile
+            icon={History}
+            tone="good"
+            title={shortPlace(lastPickup)}
+            subtitle={t("rider.home.lastPickup")}
+            onPress={() => choosePickup(lastPickup)}
+          />
+        )}
         {Boolean(problem) && (
           <Text center role="alert" size="small" tone="caution">
             {problem}
