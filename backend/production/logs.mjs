@@ -16,16 +16,20 @@ const serializers = {
 export const createLog = (level, destination) =>
   pino({ level, serializers, timestamp: pino.stdTimeFunctions.isoTime }, destination);
 
-const isRoutine = ({ method, routeOptions }, { statusCode }) =>
-  statusCode < 400 && (method === "GET" || routeOptions.url === "/drivers/:id/location");
+const POSTS_THAT_KEEP_NOTHING = ["/drivers/:id/location", "/fares/estimate"];
+
+const isRoutine = (request, { statusCode }) =>
+  statusCode < 400 && (request.method === "GET" || POSTS_THAT_KEEP_NOTHING.includes(request.routeOptions.url));
 
 /** One line for each write and refusal. Polls and positions, which are nearly all requests, only at `debug`. */
 export class RequestLog extends LogController {
   incomingRequest() {}
 
   requestCompleted(err, request, reply) {
+    const level = isRoutine(request, reply) ? "debug" : "info";
+    if (!request.log.isLevelEnabled(level)) return;
     const line = { req: request, res: reply, userId: request.user?.id, ms: Math.round(reply.elapsedTime) };
-    request.log[isRoutine(request, reply) ? "debug" : "info"]({ ...line, ...(err && { err }) }, "answered");
+    request.log[level]({ ...line, ...(err && { err }) }, "answered");
   }
 
   // Fastify's own lines for these two quote the URL.
