@@ -32,16 +32,16 @@ function whereabouts(row, position) {
 async function driverOf(row, user, position, now) {
   // A driver who took a job days ahead is not followed around until it is near.
   const isFollowed = user.role !== "driver" && position && hasLiveDriver(row) && isActive(row, now);
-  return {
+  const driver = {
     name: row.driverName ?? undefined,
     photoUrl: row.driverPhotoUrl ?? undefined,
     regNo: row.regNo ?? undefined,
     verified: row.driverStatus === "approved" && now < (row.papersLapseAt ?? Infinity),
     ratingAvg: ratingAvgOf(row),
-    phone: user.role === "rider" ? await contactNumber(row, "driver") : undefined,
-    ...(user.role === "operator" && { phone: row.driverPhone }),
-    ...(isFollowed && whereabouts(row, position))
+    phone: user.role === "rider" ? await contactNumber(row, "driver") : undefined
   };
+  if (user.role === "operator") driver.phone = row.driverPhone;
+  return isFollowed ? Object.assign(driver, whereabouts(row, position)) : driver;
 }
 
 const FIELDS_BY_ROLE = {

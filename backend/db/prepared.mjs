@@ -15,11 +15,12 @@ export function prepared(build) {
   return async (db, values) => {
     const engine = db.getExecutor().adapter.constructor;
     if (!byEngine.has(engine)) byEngine.set(engine, build(db, (name) => sql.val(new Argument(name))).compile());
-    const query = byEngine.get(engine);
-    const parameters = query.parameters.map((value) =>
+    const compiled = byEngine.get(engine);
+    const parameters = compiled.parameters.map((value) =>
       value instanceof Argument ? (values[value.name] ?? null) : value
     );
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    const { query, queryId } = compiled;
+    return (await db.executeQuery({ query, queryId, sql: compiled.sql, parameters })).rows;
   };
 }
 

@@ -18,7 +18,8 @@ const changeSchema = object(
   { vehicleClass, operatorName: string, operatorPhone: string }
 );
 
-const withDues = async (ctx, user, answer) => ({ ...answer, previousDues: await previousDuesOf(ctx, user.id) });
+const withDues = async (ctx, user, answer) =>
+  Object.assign(answer, { previousDues: await previousDuesOf(ctx, user.id) });
 
 export async function fareRoutes(app) {
   read(app, "/fares", {
@@ -31,7 +32,9 @@ export async function fareRoutes(app) {
     summary: "Price a trip in every class",
     body: object({ pickup: object(coordinates), drop: object(coordinates) }, { scheduledAt: instant }),
     reply: object({ distanceKm: number, options: array(optionSchema), previousDues: integer }),
-    answer: async (ctx, { user, body }) => withDues(ctx, user, await estimateTrip(ctx, body))
+    answer: async (ctx, { user, body }) => withDues(ctx, user, await estimateTrip(ctx, body)),
+    // It fits one packet as it is, and is not polled.
+    options: { compress: false }
   });
 
   write(app, "PUT", "/operator/fares/:vehicleClass", {

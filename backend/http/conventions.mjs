@@ -1,4 +1,4 @@
-import { hash } from "node:crypto";
+import { crc32 } from "node:zlib";
 import compress from "@fastify/compress";
 import etag from "@fastify/etag";
 import { answerError } from "./errors.mjs";
@@ -27,7 +27,7 @@ export async function applyConventions(app) {
     reply.header("cache-control", "private, no-cache").header("x-content-type-options", "nosniff");
     done();
   });
-  await app.register(etag, { hashFn: (payload) => hash("sha1", payload, "base64url").slice(0, 16) });
+  await app.register(etag, { hashFn: (payload) => `${payload.length}-${crc32(payload).toString(36)}` });
   // Most replies are about a kilobyte, and setting up zlib's default 256 KB of tables costs more than deflating them.
   const zlibOptions = { windowBits: 12, memLevel: 4, chunkSize: 2048 };
   await app.register(compress, { encodings: ["gzip"], threshold: 400, zlibOptions, globalDecompression: false });

@@ -39,13 +39,12 @@ function sumAwaitingApproval(ctx, row) {
 async function liveFields(ctx, row, user) {
   // The driver's phone gets all that it needs to collect while it still has signal.
   const needsBill = user.id === row.driverId || row.status === "in_progress";
-  return {
-    ...fareParts(row),
+  return Object.assign(fareParts(row), {
     waitPerMin: row.status === "arrived" && row.waitingFrom ? ruleOf(row).waitPerMin : undefined,
     fareAwaitingApproval: sumAwaitingApproval(ctx, row),
     previousDues: (needsBill && (await previousDuesOf(ctx, row.riderId))) || undefined,
     payeeUpiId: (user.id === row.driverId && row.driverUpiId) || undefined
-  };
+  });
 }
 
 async function billedFields(ctx, row) {
