@@ -24,9 +24,21 @@ function matches(eb, typed) {
   return words.length ? eb.and(words.map(wordMatches)) : eb.or([]);
 }
 
+// Someone who has asked for deletion is not reviewed. If they keep the account, they have their place again.
+const isStaying = (eb) =>
+  eb.not(
+    eb.exists(
+      eb
+        .selectFrom("users")
+        .select("users.id")
+        .whereRef("users.id", "=", "drivers.userId")
+        .where("deletionRequestedAt", "is not", null)
+    )
+  );
+
 /** Drivers in the order that they asked for review. The status "waiting" is everyone with papers to review. */
 export async function listDrivers(ctx, { status, q, cursor }) {
-  let query = selectDrivers(ctx);
+  let query = selectDrivers(ctx).where(isStaying);
   if (status === "waiting") query = query.where("waitingSince", "is not", null);
   else if (status) query = query.where("status", "=", status);
   if (q?.trim()) query = query.where((eb) => matches(eb, q));
@@ -39,4 +51,5 @@ export const countWaiting = (ctx) =>
     .selectFrom("drivers")
     .select((eb) => eb.fn.countAll().as("waiting"))
     .where("waitingSince", "is not", null)
+    .where(isStaying)
     .executeTakeFirst();

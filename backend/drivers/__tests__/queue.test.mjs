@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { concernsOf } from "../../../rules/driver-papers.mjs";
+import { MINUTE } from "../../../rules/india-time.mjs";
 import { seedApplicants } from "../../demo/sample-drivers.mjs";
 import { openDesk } from "./desk.mjs";
 
@@ -68,4 +69,18 @@ test("the demo's applicants are seeded once, with photos and things to notice", 
     ]
   );
   assert.equal((await operator.send("GET", items[0].permitPhotoUrl)).statusCode, 200);
+});
+
+test("an applicant who asks for deletion leaves the queue, and has their place again if they stay", async (t) => {
+  const { world, operator } = await openDesk(t);
+  const [leaving] = [await world.applicant({ name: "A" }), await world.applicant({ name: "B" })];
+  await leaving.post("/me/deletion");
+  for (const query of [{}, { status: "waiting" }, { status: "pending" }]) {
+    assert.deepEqual(await namesOf(operator, query), ["B"]);
+  }
+  assert.deepEqual(await operator.get("/operator/drivers/count"), { waiting: 1 });
+
+  await world.advance(MINUTE);
+  await (await world.signIn(leaving.phone)).send("DELETE", "/me/deletion");
+  assert.deepEqual(await namesOf(operator, { status: "waiting" }), ["A", "B"]);
 });
