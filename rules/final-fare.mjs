@@ -16,6 +16,14 @@ export function waitingAt({ waitingFrom, waitPerMin }, until) {
 /** The most that may be charged without the rider's approval: 120% of the estimate, rounded down. */
 export const unapprovedLimit = (fareEstimate) => Math.floor((fareEstimate * 6) / 5);
 
+/** When waiting alone takes the fare past that limit; null if it never will. */
+export function waitingPassesLimitAt({ waitingFrom, waitPerMin, fareEstimate }) {
+  if (!waitingFrom || !waitPerMin) return null;
+  // The charge is rounded half up, so 50 paise over the limit is a rupee over.
+  const paise = (unapprovedLimit(fareEstimate) - fareEstimate) * 100 + 50;
+  return instantOf(waitingFrom) + FREE_WAITING + Math.ceil(paise / Math.round(waitPerMin * 100)) * MINUTE;
+}
+
 /**
  * What a trip costs. `full` is the sum of its parts and `payable` is what may be collected. `approvable` says that
  * an approval would raise it, and `asking` that the rider has not yet answered about this sum.

@@ -4,6 +4,7 @@ import { forEachRow } from "../db/for-each-row.mjs";
 import { transact } from "../db/transact.mjs";
 import { lockDriver } from "../dispatch/eligibility.mjs";
 import { notifyOperators } from "../notifications/notify.mjs";
+import { askRiderIfNeeded } from "../payments/trip-fare.mjs";
 import { replaceAndSearch } from "./cancelling.mjs";
 import { lockBooking, saveBooking } from "./store.mjs";
 import { tellDriver, tellOperators, tellRider, textPassenger } from "./telling.mjs";
@@ -37,6 +38,8 @@ const ON_DEADLINE = {
     await tellRider(ctx, booking, "driver_late", { sms: Boolean(booking.scheduledAt) });
     await tellOperators(ctx, booking, "operator_driver_late");
   },
+
+  long_wait: askRiderIfNeeded,
 
   async job_reminder(ctx, booking) {
     if (ctx.now() < booking.scheduledAt - AT_RISK_LEAD) await tellDriver(ctx, booking, "job_reminder", { sms: true });

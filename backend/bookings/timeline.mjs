@@ -1,5 +1,6 @@
 import { isFinished, isUnderWay, needsDriver } from "../../rules/booking-states.mjs";
 import { cancellationTimes } from "../../rules/cancellation.mjs";
+import { waitingPassesLimitAt } from "../../rules/final-fare.mjs";
 import {
   AT_RISK_LEAD,
   eveningBefore,
@@ -23,6 +24,7 @@ export function deadlinesOf(booking) {
     at_risk: status === "requested" && scheduledAt && scheduledAt - AT_RISK_LEAD,
     silent_driver: isJobSince(OFFERS_LEAD) && scheduledAt - AT_RISK_LEAD,
     driver_late: cancellationTimes(booking).driverLateAt,
+    long_wait: status === "arrived" && waitingPassesLimitAt({ ...booking, ...JSON.parse(booking.fareRule) }),
     job_reminder: isJobSince(JOB_REMINDER_LEAD) && scheduledAt - JOB_REMINDER_LEAD
   }).filter(([kind, at]) => at && !hasMet(booking, kind));
 }

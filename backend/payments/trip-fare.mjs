@@ -15,7 +15,7 @@ export function fareSoFar(ctx, booking) {
 
 /** Gives whether it asked. */
 export async function askRiderIfNeeded(ctx, booking) {
-  const { asking, full } = finalFare(booking);
+  const { asking, full } = fareSoFar(ctx, booking);
   if (asking) await notify(ctx, booking.riderId, "fare_approval", { bookingId: booking.id, amount: full });
   return asking;
 }

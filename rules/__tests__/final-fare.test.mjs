@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { fareLines, finalFare, parseRupees, waitingAt } from "../final-fare.mjs";
+import { fareLines, finalFare, parseRupees, waitingAt, waitingPassesLimitAt } from "../final-fare.mjs";
 import { MINUTE } from "../india-time.mjs";
 
 const SEEDED = { seed: 5, numRuns: 500 };
@@ -19,6 +19,21 @@ test("the limit is 120% rounded down", () => {
   assert.equal(finalFare({ fareEstimate: 459, tollTotal: 100 }).payable, 550);
   assert.equal(finalFare({ fareEstimate: 459, tollTotal: 91 }).asking, false);
   assert.equal(finalFare({ fareEstimate: 459, tollTotal: 92 }).asking, true);
+});
+
+test("waiting passes the limit at the first instant at which the rider must be asked", () => {
+  const trips = fc.record({
+    waitingFrom: fc.constant(1),
+    waitPerMin: fc.integer({ min: 1, max: 5000 }).map((paise) => paise / 100),
+    fareEstimate: fc.integer({ min: 1, max: 9000 })
+  });
+  const property = fc.property(trips, (trip) => {
+    const asksAt = (at) => finalFare({ ...trip, waitingCharge: waitingAt(trip, at).charge }).asking;
+    const at = waitingPassesLimitAt(trip);
+    assert.deepEqual([asksAt(at - 1), asksAt(at)], [false, true]);
+  });
+  fc.assert(property, SEEDED);
+  assert.equal(waitingPassesLimitAt({ waitingFrom: 1, waitPerMin: 0, fareEstimate: 460 }), null);
 });
 
 test("the lines add up to what is payable, which never passes 120% or the approved sum", () => {

@@ -118,13 +118,18 @@ test("an approval cannot be given ahead for tolls that are yet to come", async (
 test("the rider is asked as soon as waiting alone passes the mark", async (t) => {
   const world = await startWorld(t);
   const trip = await world.trip("arrived");
-  await world.advance(56 * MINUTE);
-  assert.equal((await bookingNow(trip)).fareAwaitingApproval, undefined);
+  const sumsAsked = async () =>
+    (await trip.rider.get("/notifications")).items
+      .filter(({ type }) => type === "fare_approval")
+      .map(({ payload }) => payload.amount);
+  await world.advance(57 * MINUTE - 1);
+  assert.deepEqual([(await bookingNow(trip)).fareAwaitingApproval, await sumsAsked()], [undefined, []]);
+  await world.advance(1);
+  assert.deepEqual([(await bookingNow(trip)).fareAwaitingApproval, await sumsAsked()], [554, [554]]);
   await world.advance(MINUTE);
-  assert.equal((await bookingNow(trip)).fareAwaitingApproval, 554);
   await answerFare(trip, true);
   await start(trip);
-  assert.equal((await end(trip)).fareFinal, 554);
+  assert.deepEqual([(await end(trip)).fareFinal, await sumsAsked()], [556, [554]]);
 });
 
 test("a poll stays within 900 bytes with as many tolls as a trip can take", async (t) => {
