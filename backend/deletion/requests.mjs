@@ -25,7 +25,7 @@ export async function requestDeletion(ctx, user) {
     .where("id", "=", user.id)
     .where("deletionRequestedAt", "is", null)
     .execute();
-  if (user.role === "driver") await releaseDriver(ctx, user.id, CAUSE);
+  if (user.role === "driver") await releaseDriver(ctx, user.id, { cause: CAUSE });
   else for (const booking of bookings) await cancelBooking(ctx, booking, { cause: CAUSE, actorId: user.id });
   await endSessionsOf(ctx, user.id);
 }

@@ -59,5 +59,6 @@ export async function saveStanding(ctx, driver, changes) {
   await freeNumbers(ctx, userId, status === "rejected" ? null : latest.papers);
 
   const mayWork = status === "approved" && now < (columns.papersLapseAt ?? Infinity);
-  if (driver.status === "approved" && !mayWork) await releaseDriver(ctx, userId);
+  if (driver.status === "approved" && !mayWork)
+    await releaseDriver(ctx, userId, { papersExpired: status === "approved" });
 }

@@ -29,7 +29,7 @@ async function actOnNotices(ctx, driverId) {
     if (!due.some(({ paper }) => paper === expiry.paper)) continue;
     if (expiry.daysLeft < 0) {
       await recordDriverEvent(ctx, driverId, "expired", { items: [expiry.paper] });
-      await releaseDriver(ctx, driverId);
+      await releaseDriver(ctx, driverId, { papersExpired: true });
       await notify(ctx, driverId, "paper_expired", expiry, { sms: true });
     } else if (!renewalIsWaiting(driver, expiry)) {
       await notify(ctx, driverId, "paper_expiring", expiry, { sms: true });

@@ -48,3 +48,14 @@ test("after an outage only today's reminder is sent, and none for a paper whose 
   assert.deepEqual(await paperNotices(driver), [["paper_expiring", 5]]);
   assert.deepEqual(await paperNotices(renewing), []);
 });
+
+test("a trip under way outlasts its driver's papers, also when a renewal is sent during it", async (t) => {
+  const { world, resend } = await openDesk(t);
+  const driver = await world.driver({ licenceExpiresOn: "2027-03-10" });
+  await world.setTime(indiaInstant("2027-03-11") - 1);
+  const { rider, booking } = await world.trip("assigned", { driver });
+  await world.advance(1);
+  await driver.post(`/bookings/${booking.id}/arrive`);
+  await resend(driver, { licenceExpiresOn: "2037-03-10" });
+  assert.equal((await rider.get(`/bookings/${booking.id}`)).status, "arrived");
+});
