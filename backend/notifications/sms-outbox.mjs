@@ -27,9 +27,14 @@ export async function queueSms(ctx, { phone, language }, template, values) {
     .execute();
 }
 
-/** A retried "your taxi is fixed" must not land after the news that it is not. */
+/** A retried "your taxi is fixed" must not land after the news that it is not. No news outdates an SOS. */
 export async function dropOutdatedSms(ctx, bookingId) {
-  await ctx.db.deleteFrom("smsOutbox").where("bookingId", "=", bookingId).where("tries", ">", 0).execute();
+  await ctx.db
+    .deleteFrom("smsOutbox")
+    .where("bookingId", "=", bookingId)
+    .where("tries", ">", 0)
+    .where("template", "!=", "sos")
+    .execute();
 }
 
 async function deliver(ctx, { id, phone, template, language, text, tries, staleAt }) {
