@@ -17,7 +17,7 @@ class ImmediateDriver extends SqliteDriver {
 class LocklessCompiler extends SqliteQueryCompiler {
   // SQLite has one writer at a time, so the row locks that PostgreSQL needs are left out.
   visitSelectModifier(node) {
-    if (!node.modifier?.startsWith("For")) super.visitSelectModifier(node);
+    if (!/^(For|SkipLocked)/.test(node.modifier)) super.visitSelectModifier(node);
   }
 }
 
@@ -56,6 +56,8 @@ export function sqliteDialect(path) {
   // An acknowledged write must outlive a power cut.
   file.pragma("synchronous = FULL");
   file.pragma("secure_delete = FAST");
+  // Otherwise the pages that a savepoint may have to restore spill into a file.
+  file.pragma("temp_store = MEMORY");
 
   const statements = new LRUCache({ max: 1000, memoMethod: (text) => prepareStatement(file, text) });
   const config = { database: { prepare: (text) => statements.memo(text), close: () => file.close() } };
