@@ -33,6 +33,17 @@ function reportOf({ event_id, timestamp, platform, level, release, environment, 
   };
 }
 
+// The SDK finds unhandled rejections by replacing `Promise`, which Hermes' own async functions never use.
+function leaveRejectionsToHermes({ captureException, Integrations }) {
+  globalThis.HermesInternal?.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => captureException(error),
+    onHandled() {}
+  });
+  // sentry-expo has a handler of its own for errors.
+  return new Integrations.ReactNativeErrorHandlers({ onerror: false, onunhandledrejection: false });
+}
+
 async function start(dsn) {
   const sentry = await loadSentry();
   sentry.init({
@@ -44,6 +55,7 @@ async function start(dsn) {
     enableAutoSessionTracking: false,
     sendClientReports: false,
     maxBreadcrumbs: 0,
+    integrations: sentry.Native ? [leaveRejectionsToHermes(sentry.Native)] : [],
     beforeSend: reportOf
   });
   return sentry.Native ?? sentry.Browser;

@@ -31,6 +31,7 @@ const overLoopback = (url, { method, body }) =>
   });
 
 const phoneHandler = jest.fn();
+const hermes = { Promise, enablePromiseRejectionTracker: jest.fn() };
 
 async function reportOf(crash) {
   received.length = 0;
@@ -52,6 +53,7 @@ describe("with a DSN", () => {
   beforeAll(async () => {
     await once(server.listen(0, "127.0.0.1"), "listening");
     global.fetch = jest.fn(overLoopback);
+    global.HermesInternal = hermes;
     ErrorUtils.setGlobalHandler(phoneHandler);
     sentry = await startCrashReports(`http://key@127.0.0.1:${server.address().port}/42`);
   });
@@ -71,6 +73,13 @@ describe("with a DSN", () => {
     expect(event.exception.values[0].stacktrace.frames.length).toBeGreaterThan(0);
     expect(event.tags).toEqual({ bookingId: "booking-7" });
     await waitFor(() => expect(phoneHandler).toHaveBeenCalledWith(error, true), PATIENCE);
+  });
+
+  test("a rejection that Hermes finds unhandled is sent, and Hermes' own Promise stays in place", async () => {
+    const [{ onUnhandled }] = hermes.enablePromiseRejectionTracker.mock.lastCall;
+    const { event } = await reportOf(() => onUnhandled(1, new RangeError("no such seat")));
+    expect(event.exception.values[0]).toMatchObject({ type: "RangeError", value: "no such seat" });
+    expect(Promise).toBe(hermes.Promise);
   });
 
   test.each(["tel:+919876543210", "98765 43210", "+91 (98765) 432-10", "९८७६५ ४३२१०", "tel:%2B91%2098765%2043210"])(
