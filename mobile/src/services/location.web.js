@@ -19,3 +19,6 @@ export async function currentPosition() {
     throw failure(error.code === PERMISSION_DENIED ? "location_denied" : "location_unavailable");
   }
 }
+
+export const positionUnasked = async () =>
+  (await hasLocationPermission()) ? currentPosition().catch(() => null) : null;

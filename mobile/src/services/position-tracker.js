@@ -7,6 +7,8 @@ import { pointOf } from "./point-of";
 
 const TASK = "driver-position";
 const EARLIEST_SHARE = 0.8;
+// Started while the GPS is off, Android's service runs but never reports, even once it is back on.
+const RESTART_AFTER_SILENCE_MS = 30_000;
 
 let tracking = null;
 let lastSwitch = Promise.resolve();
@@ -18,7 +20,7 @@ const stopService = () => inTurn(() => tracking ?? Location.stopLocationUpdatesA
 TaskManager.defineTask(TASK, async ({ data }) => {
   if (!tracking) return stopService();
   const newest = data?.locations?.at(-1);
-  await (newest ? tracking.report(newest) : tracking.check());
+  await (newest ? tracking.hear(newest) : tracking.check());
 });
 
 /**
@@ -26,7 +28,7 @@ TaskManager.defineTask(TASK, async ({ data }) => {
  * shows `notice`. Returns the function that stops it.
  */
 export function trackPosition({ everyMs, notice, onPosition, onDenied }) {
-  let hasService = false;
+  let serviceHeardAt = -Infinity;
   let isReading = false;
   let reportedAt = -Infinity;
 
@@ -47,7 +49,7 @@ export function trackPosition({ everyMs, notice, onPosition, onDenied }) {
       showsBackgroundLocationIndicator: true,
       foregroundService: { notificationTitle: notice.title, notificationBody: notice.body, killServiceOnDestroy: true }
     });
-    hasService = true;
+    serviceHeardAt = Date.now();
   }
 
   async function readOnce() {
@@ -64,10 +66,17 @@ export function trackPosition({ everyMs, notice, onPosition, onDenied }) {
     inTurn(async () => {
       if (tracking !== mine) return;
       if (!(await hasLocationPermission())) onDenied();
-      else if (!hasService) await startService().catch(() => void readOnce());
+      else if (Math.abs(Date.now() - serviceHeardAt) > RESTART_AFTER_SILENCE_MS) {
+        await startService().catch(() => void readOnce());
+      }
     });
 
-  const mine = { report, check };
+  function hear(fix) {
+    serviceHeardAt = Date.now();
+    return report(fix);
+  }
+
+  const mine = { hear, check };
   tracking = mine;
   check();
   const timer = setInterval(check, everyMs);

@@ -40,7 +40,13 @@ export async function setOnline(online) {
     useDuty.setState({ position, readAt: Date.now(), locationLost: false });
     await allowNotifications(translate("notices.channel"));
   }
-  setRead(path, await api.post(`${path}/online`, { online, ...position }));
+  try {
+    setRead(path, await api.post(`${path}/online`, { online, ...position }));
+  } catch (error) {
+    // Off duty the profile is not polled, so a refusal may be the first word of a suspension.
+    if (error.status) refresh(path);
+    throw error;
+  }
 }
 
 /** Whether the driver is online, as the server last said, and the trip that they are on. */

@@ -6,12 +6,15 @@ import { useRead } from "./reads";
 import { useSession } from "./session";
 import { useServerNow } from "./use-server-now";
 
-const SETTLED_POLL_MS = 30_000;
+const ON_DUTY_POLL_MS = 30_000;
 const NEVER_APPLIED = "neverApplied";
 
-// Often while the driver is waiting on an operator.
-const pollFor = (profile) =>
-  Boolean(profile) && (profile.status !== "approved" || profile.review === "waiting" || SETTLED_POLL_MS);
+// Often while the driver is waiting on an operator, and seldom on duty, which the server can end by itself.
+function pollFor(profile) {
+  if (!profile) return false;
+  if (profile.status !== "approved" || profile.review === "waiting") return true;
+  return Boolean(profile.online) && ON_DUTY_POLL_MS;
+}
 
 export function standingOf({ status, papersLapseAt }, now) {
   return status === "approved" && now >= (instantOf(papersLapseAt) ?? Infinity) ? "expired" : status;

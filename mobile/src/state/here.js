@@ -1,17 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
 import { MINUTE } from "@rules/india-time.mjs";
-import { currentPosition, hasLocationPermission } from "@/services/location";
+import { currentPosition, positionUnasked } from "@/services/location";
 import { queryClient } from "./query-client";
 
 const HERE = ["here"];
-
-const positionIfAllowed = async () => ((await hasLocationPermission()) ? currentPosition().catch(() => null) : null);
 
 /** Where the phone is, if the user has already allowed that. It never asks. */
 export function useHere() {
   const { data, isLoading } = useQuery({
     queryKey: HERE,
-    queryFn: positionIfAllowed,
+    queryFn: positionUnasked,
     staleTime: MINUTE,
     refetchOnWindowFocus: true
   });

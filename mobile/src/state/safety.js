@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { api } from "@/services/api";
-import { currentPosition, hasLocationPermission } from "@/services/location";
+import { positionUnasked } from "@/services/location";
 import { useWrite } from "./reads";
 
 export const useSosAlert = (bookingId) => useWrite(() => api.post(`/bookings/${bookingId}/sos`), { quiet: true });
@@ -13,10 +13,5 @@ export const useShareLink = (bookingId) =>
     staleTime: Infinity
   });
 
-/** Where this phone is, if that can be known without a question. */
-export const useOwnPosition = () =>
-  useQuery({
-    queryKey: ["own-position"],
-    queryFn: async () => ((await hasLocationPermission()) ? currentPosition() : null),
-    gcTime: 0
-  }).data;
+/** Read afresh each time: it goes into a call for help. */
+export const useOwnPosition = () => useQuery({ queryKey: ["own-position"], queryFn: positionUnasked, gcTime: 0 }).data;

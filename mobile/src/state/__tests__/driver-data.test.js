@@ -7,6 +7,9 @@ import Toast from "react-native-toast-message";
 import { MINUTE } from "@rules/india-time.mjs";
 import { useBooking } from "../bookings";
 import { setOnline, useDriverState } from "../driver-duty";
+import { useDriverProfile } from "../driver-profile";
+import { useHere } from "../here";
+import { reply } from "@/testing/scripted-server";
 import { iso, list, NOW, openApp, pass, sampleBooking, signedInPhone } from "@/testing/running-app";
 
 const { tasks } = jest.requireMock("expo-task-manager");
@@ -60,9 +63,40 @@ test("where the service cannot start, positions still go while the app is open",
   expect(server.sent(POSITION)).toHaveLength(2);
 });
 
+test("a service that reports nothing is started again, and one that reports is left alone", async () => {
+  await driverPhone(true);
+  await openApp();
+  await drive(60);
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  await pass(35);
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+});
+
+test("a position that nobody asked for raises no question, not even to switch the GPS on", async () => {
+  await driverPhone(false);
+  const { result } = await openApp(useHere);
+  expect(result.current.here).toEqual({ lat: 26.6, lng: 81.36 });
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(Location.getCurrentPositionAsync.mock.calls).toMatchObject([[{ mayShowUserSettingsDialog: false }]]);
+});
+
+test("off duty an approved driver asks for nothing, and learns of a suspension on going online", async () => {
+  const server = await driverPhone(false);
+  const { result } = await openApp(useDriverProfile);
+  server.requests.length = 0;
+  await pass(100);
+  expect(server.requests).toEqual([]);
+  server.routes["get /drivers/d1"] = { status: "suspended" };
+  server.routes["post /drivers/d1/online"] = reply(409, { error: { code: "driver_not_approved" } });
+  await act(() => expect(setOnline(true)).rejects.toMatchObject({ code: "driver_not_approved" }));
+  await pass();
+  expect(result.current.standing).toBe("suspended");
+});
+
 test("a driver cannot go online without the location permission", async () => {
   const server = await driverPhone(false);
   await openApp();
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await expect(setOnline(true)).rejects.toMatchObject({ code: "location_denied" });
   expect(server.sent("post /drivers/d1/online")).toEqual([]);

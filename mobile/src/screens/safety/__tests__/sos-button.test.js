@@ -3,12 +3,12 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { Share } from "react-native";
 import { api } from "@/services/api";
-import { currentPosition } from "@/services/location";
+import { positionUnasked } from "@/services/location";
 import { useSession } from "@/state/session";
 import { SosButton } from "../sos-button";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn() }));
-jest.mock("@/services/location", () => ({ hasLocationPermission: async () => true, currentPosition: jest.fn() }));
+jest.mock("@/services/location", () => ({ positionUnasked: jest.fn() }));
 
 const PATIENCE = { timeout: 30_000 };
 const BOOKING = {
@@ -35,7 +35,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   useSession.setState({ language: "en" });
   openURL.mockResolvedValue(true);
-  currentPosition.mockReturnValue(new Promise(() => {}));
+  positionUnasked.mockReturnValue(new Promise(() => {}));
   jest.spyOn(Share, "share").mockResolvedValue({});
 });
 
@@ -68,7 +68,7 @@ test("an alert or a dialler that fails is shown, never passed over", async () =>
 });
 
 test("only sharing neither dials nor alerts, and gives the phone's own position once it is known", async () => {
-  currentPosition.mockResolvedValue({ lat: 26.7, lng: 81.4 });
+  positionUnasked.mockResolvedValue({ lat: 26.7, lng: 81.4 });
   openSos(async () => ({ url: "https://taxi.example/t/abc" }));
   press("Only share the trip");
   await screen.findByText(
