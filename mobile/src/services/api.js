@@ -4,7 +4,7 @@ import { noteServerDate } from "./clock";
 import { failure } from "./failure";
 import { newId } from "./ids";
 import { noteAnswer, noteSilence } from "./link-quality";
-import { photoPart } from "./photo-part";
+import { locatePhoto, photoPart } from "./photo-files";
 import { serverAddress } from "./server-address";
 
 const TIMEOUT_MS = 15_000;
@@ -25,7 +25,7 @@ const authorization = () => (session.token ? { Authorization: `Bearer ${session.
 
 /** The token goes only to our own server, never to another address found in data. */
 export const imageSource = (url) =>
-  url.startsWith("/") ? { uri: serverUrl(url), headers: authorization() } : { uri: url };
+  url.startsWith("/") ? { uri: serverUrl(url), headers: authorization() } : { uri: locatePhoto(url) };
 
 async function exchange(config) {
   const baseURL = serverAddress();
