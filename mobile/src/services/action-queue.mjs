@@ -71,8 +71,12 @@ export function createActionQueue({ types, storage, transport, listener, now, ne
   async function settle(action, answer) {
     assertOpen();
     const createdId = types[action.type].createdId?.(answer, action.payload) ?? answer?.id;
-    listener.sent(action, answer, createdId);
-    await change((queue) => withSent(queue, action.id, createdId));
+    try {
+      listener.sent(action, answer, createdId);
+    } finally {
+      // The server has it, so a fault in showing that must not keep it at the head of the line.
+      await change((queue) => withSent(queue, action.id, createdId));
+    }
   }
 
   async function deliver(action, knownPhotos) {
@@ -114,7 +118,8 @@ export function createActionQueue({ types, storage, transport, listener, now, ne
       if (action.attempts > 0 && types[action.type].isOverdue?.(action, now())) await lookUp(action);
       else await deliver(action, photoUrls);
     } catch (error) {
-      if (error.status === 500) {
+      // An error with no status at all is a fault of the app's own, which waiting will not mend either.
+      if (error.status === 500 || error.status === undefined) {
         await change((queue) => withChange(queue, action.id, ({ crashes = 0 }) => ({ crashes: crashes + 1 })));
       }
       if (!isRefusal(error)) throw error;

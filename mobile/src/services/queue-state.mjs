@@ -3,7 +3,7 @@
 export const EMPTY_QUEUE = { actions: [], serverIds: {}, photoUrls: {} };
 
 const REMEMBERED = 100;
-// An action that keeps crashing the server lets unrelated ones pass, or it would hold up the phone for good.
+// An action that keeps crashing the server, or the app, lets unrelated ones pass, or it would hold up the phone for good.
 const CRASHES_BEFORE_YIELDING = 10;
 
 const remember = (known, key, value) => Object.fromEntries([...Object.entries(known), [key, value]].slice(-REMEMBERED));

@@ -3,9 +3,10 @@ import { useEffect } from "react";
 import { api } from "@/services/api";
 import { askDemo } from "@/services/demo-server";
 import { newId } from "@/services/ids";
-import { storePayment, tollsPath, withTollChange } from "./actions/payment-actions";
+import { tollsPath } from "./actions/payment-actions.mjs";
 import { billOf, isUnpaidTrip } from "./bill.mjs";
 import { useBookings } from "./bookings";
+import { storePayment, withTollChange } from "./payment-cache";
 import { enqueue, usePendingActions } from "./queue";
 import { useRead } from "./reads";
 

@@ -2,7 +2,7 @@ import { api } from "@/services/api";
 import { wipeUserData } from "./account";
 import { showError } from "./notify";
 import { enqueue } from "./queue";
-import { setLanguage, setUser, useSession } from "./session";
+import { setLanguage, setUser } from "./session";
 
 /** True once the action is stored. A phone that cannot store it says so. */
 const queued = (type, payload) =>
@@ -31,12 +31,11 @@ export const removePlace = (id) => queued("removePlace", { id });
 
 /** Asks the server to delete the account, then signs out and clears the phone. */
 export async function deleteMyData() {
-  const { id } = useSession.getState().user;
   await api.post("/me/deletion").catch((error) => {
     // The request ends the session, and a poll may learn of that before this answer is back.
     if (error.code !== "session_changed") throw error;
   });
-  await wipeUserData(id);
+  await wipeUserData();
 }
 
 export const keepAccount = async () => setUser(await api.delete("/me/deletion"));

@@ -1,14 +1,13 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo, useRef, useState } from "react";
 
+import { MINUTE } from "@rules/india-time.mjs";
 import { api } from "@/services/api";
 import { showError } from "./notify";
 import { overlaidRead } from "./overlays";
 import { getKeptRead, keepRead, pollMs, refresh } from "./query-client";
 import { usePendingActions } from "./queue";
 import { useSession } from "./session";
-
-const MINUTE_MS = 60_000;
 
 const useSignedIn = () => useSession((session) => Boolean(session.token));
 
@@ -86,8 +85,8 @@ export function useWrite(write, { refreshes = [], quiet = false } = {}) {
   return { run, busy, error, reset: () => setState((state) => ({ ...state, error: null })) };
 }
 
-export const useFares = () => useRead("/fares", { keep: true, staleMs: MINUTE_MS });
+export const useFares = () => useRead("/fares", { keep: true, staleMs: MINUTE });
 
-export const useServerInfo = () => useRead("/health", { keep: true, staleMs: 10 * MINUTE_MS, isPublic: true });
+export const useServerInfo = () => useRead("/health", { keep: true, staleMs: 10 * MINUTE, isPublic: true });
 
-export const useSavedPlaces = () => useRead("/me/places", { keep: true, staleMs: 10 * MINUTE_MS });
+export const useSavedPlaces = () => useRead("/me/places", { keep: true, staleMs: 10 * MINUTE });

@@ -137,3 +137,23 @@ test("a photo is sent once, though its toll takes several tries and a restart", 
   assert.equal(writesOf(phone).filter((url) => url.startsWith("/uploads")).length, 1);
   assert.equal((await driver.get(`/bookings/${booking.id}`)).tollTotal, 45);
 });
+
+test("an action that the server took leaves the queue even if the app fails to show it", async () => {
+  const { phone } = await riderWith();
+  phone.onSent = () => assert.fail("A fault in the cache");
+  await phone.tap("book", advanceRide());
+  await phone.drain();
+  assert.deepEqual([phone.actions(), writesOf(phone)], [[], ["/bookings"]]);
+});
+
+test("an action that the app itself cannot send is kept, and lets others pass", async () => {
+  const { rider, phone } = await riderWith();
+  const broken = await phone.tap("report", { bookingId: "b1", steps: null });
+  await phone.tap("book", advanceRide());
+  for (let tries = 0; tries <= 10; tries++) await phone.settle();
+  assert.deepEqual(await statusesOf(rider), ["requested"]);
+  assert.deepEqual(
+    phone.actions().map(({ id }) => id),
+    [broken]
+  );
+});

@@ -1,26 +1,11 @@
 import { randomUUID } from "node:crypto";
 
+import { paymentActionsWith } from "../../state/actions/payment-actions.mjs";
 import { rideActions } from "../../state/actions/ride-actions.mjs";
 import { createActionQueue } from "../action-queue.mjs";
 
 const STATUS_FAULTS = [401, 408, 429, 500, 503];
 export const FAULTS = ["none", "drop", "loseReply", "delay", "killBefore", "killAfter", ...STATUS_FAULTS];
-
-// The same shapes as the app's own, which Node cannot import.
-const paymentActions = {
-  toll: {
-    request: ({ bookingId, amount }, { photoUrls }) => ({
-      method: "post",
-      url: `/bookings/${bookingId}/tolls`,
-      data: { amount, proofUrl: photoUrls.proof }
-    }),
-    onRefusal: "report"
-  },
-  collect: {
-    request: ({ bookingId, ...data }) => ({ method: "post", url: `/payments/${bookingId}/confirm`, data }),
-    onRefusal: "report"
-  }
-};
 
 const failing = (status, code) => Object.assign(new Error(code), { status, code });
 
@@ -83,7 +68,7 @@ export function createFlakyPhone(person, faults = []) {
     /** Opens the stored queue once more, as a second browser tab does. */
     openQueue: () =>
       createActionQueue({
-        types: { ...rideActions, ...paymentActions },
+        types: { ...rideActions, ...paymentActionsWith({}) },
         transport,
         storage: {
           read: async () => JSON.parse(disk),
@@ -92,7 +77,11 @@ export function createFlakyPhone(person, faults = []) {
             disk = JSON.stringify(queue);
           }
         },
-        listener: { changed() {}, sent() {}, refused: ({ type }, { code }) => phone.refusals.push([type, code]) },
+        listener: {
+          changed() {},
+          sent: () => phone.onSent?.(),
+          refused: ({ type }, { code }) => phone.refusals.push([type, code])
+        },
         now: () => phone.now,
         newId: randomUUID,
         schedule(_retry, ms) {

@@ -103,7 +103,10 @@ async function playDriver(world, people, photoBytes, mix) {
   const steps = [
     ["arrive", {}],
     ["start", { startCode: mix.twist === "wrongCode" ? "wrong" : booking.startCode }],
-    mix.toll > 0 && ["toll", { amount: mix.toll, photos: { proof: { id: randomUUID(), bytes: photoBytes } } }],
+    mix.toll > 0 && [
+      "toll",
+      { tollId: randomUUID(), amount: mix.toll, photos: { proof: { id: randomUUID(), bytes: photoBytes } } }
+    ],
     ["end", {}],
     ["collect", { method: "cash", amount: mix.twist === "wrongAmount" ? due - 10 : due }]
   ].filter(Boolean);

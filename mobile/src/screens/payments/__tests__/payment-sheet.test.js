@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 
 import { startPayment } from "@/services/start-payment";
-import { paymentActions } from "@/state/actions/payment-actions";
+import { actionTypes } from "@/state/actions";
 import { useSession } from "@/state/session";
 import { reply, scriptServer } from "@/testing/scripted-server";
 import { PaymentSheet } from "../payment-sheet";
@@ -55,7 +55,7 @@ test("a processor that is down is named in the sheet, which can then be closed",
 
 test("a queued toll that the server already has is not counted twice", () => {
   const action = { payload: { amount: 65, change: 2 } };
-  const once = paymentActions.toll.overBooking({ tollTotal: 20, tollChanges: 1 }, action);
+  const once = actionTypes.toll.overBooking({ tollTotal: 20, tollChanges: 1 }, action);
   expect(once).toEqual({ tollTotal: 85, tollChanges: 2 });
-  expect(paymentActions.toll.overBooking(once, action)).toEqual(once);
+  expect(actionTypes.toll.overBooking(once, action)).toEqual(once);
 });

@@ -1,17 +1,6 @@
-import { discardPhoto } from "@/services/photos";
-import { cachedBooking, storeBooking } from "../booking-cache";
-import { refresh, setRead } from "../query-client";
-
 const post = (url, data) => ({ method: "post", url, data });
 
 export const tollsPath = (bookingId) => `/bookings/${bookingId}/tolls`;
-
-/** A trip's tolls after a queued change. It may be applied twice. */
-export function withTollChange(tolls, { type, payload: { tollId, amount, photos } }) {
-  if (type === "removeToll") return tolls.filter(({ id }) => id !== tollId);
-  const isNew = type === "toll" && !tolls.some(({ id }) => id === tollId);
-  return isNew ? [...tolls, { id: tollId, amount, proofUrl: photos?.proof.uri }] : tolls;
-}
 
 // `change` numbers a trip's toll changes as the server does, which tells whether the booking already counts this one.
 const overTolls =
@@ -21,20 +10,8 @@ const overTolls =
       ? booking
       : { ...booking, tollTotal: (booking.tollTotal ?? 0) + sign * amount, tollChanges: change };
 
-function keepTollChange(type, { photos, ...payload }) {
-  const path = tollsPath(payload.bookingId);
-  setRead(path, (read) => ({ items: withTollChange(read?.items ?? [], { type, payload }) }));
-  refresh(path);
-  if (photos) discardPhoto(photos.proof);
-}
-
-export function storePayment({ checkout, ...payment }) {
-  const booking = cachedBooking(payment.bookingId);
-  if (booking) storeBooking({ ...booking, payment });
-  refresh("/payments/unpaid", "/earnings");
-}
-
-export const paymentActions = {
+/** The cache is handed in, so that the queue's tests can run these in Node against the real server. */
+export const paymentActionsWith = ({ keepTollChange, storePayment }) => ({
   toll: {
     request: ({ bookingId, tollId, amount }, { photoUrls }) =>
       post(tollsPath(bookingId), { tollId, amount, proofUrl: photoUrls.proof }),
@@ -79,4 +56,4 @@ export const paymentActions = {
         : booking,
     onSent: storePayment
   }
-};
+});
