@@ -8,12 +8,20 @@ const attempt = (open) =>
     () => false
   );
 
+const openUrl = Platform.select({
+  web: async (url) => window.open(url, "_blank", "noopener"),
+  default: (url) => Linking.openURL(url)
+});
+
 const openMaps = Platform.select({
   ios: (point) => Linking.openURL(`https://maps.apple.com/?daddr=${point}&dirflg=d`),
   android: (point) =>
     Linking.openURL(`google.navigation:q=${point}`).catch(() => Linking.openURL(`geo:${point}?q=${point}`)),
-  web: async (point) => window.open(`https://www.google.com/maps/dir/?api=1&destination=${point}`, "_blank", "noopener")
+  web: (point) => openUrl(`https://www.google.com/maps/dir/?api=1&destination=${point}`)
 });
+
+/** False if nothing on the phone would open it. */
+export const openPage = (url) => attempt(() => openUrl(url));
 
 export const dial = (phone) => attempt(() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, "")}`));
 

@@ -1,5 +1,3 @@
-import * as Linking from "expo-linking";
-import { Platform } from "react-native";
 import { create } from "zustand";
 
 /** The payment that the sheet is showing: `{ bookingId, amount, finish(result) }`, or null. */
@@ -20,15 +18,3 @@ export function startPayment(bookingId, amount) {
     usePaymentRequest.setState(request, true);
   });
 }
-
-const open = Platform.select({
-  web: async (url) => window.open(url, "_blank", "noopener"),
-  default: (url) => Linking.openURL(url)
-});
-
-/** Leaves for the processor's page. False if nothing on the phone would open it. */
-export const openCheckoutPage = (url) =>
-  open(url).then(
-    () => true,
-    () => false
-  );

@@ -15,7 +15,8 @@ import { Text } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { errorText, useText } from "@/locales";
 import { rupees } from "@/locales/format";
-import { openCheckoutPage, usePaymentRequest } from "@/services/start-payment";
+import { openPage } from "@/services/links";
+import { usePaymentRequest } from "@/services/start-payment";
 import { hasAttemptFailed } from "@/state/bill.mjs";
 import { showMessage } from "@/state/notify";
 import { chooseTestResult, openCheckout } from "@/state/payments";
@@ -62,7 +63,7 @@ function Methods({ booking, amount, onCheckout }) {
   const opening = useWrite(
     async (method) => {
       const checkout = await openCheckout({ bookingId: booking.id, method, amount });
-      if (checkout?.kind === "processor") await openCheckoutPage(checkout.url);
+      if (checkout?.kind === "processor") await openPage(checkout.url);
       onCheckout(checkout);
     },
     { quiet: true, refreshes: [`/bookings/${booking.id}`] }
@@ -127,7 +128,7 @@ export function CheckingNotice() {
 
 function AtProcessor({ checkout }) {
   const t = useText();
-  const open = async () => (await openCheckoutPage(checkout.url)) || showMessage(t("payments.sheet.noBrowser"));
+  const open = async () => (await openPage(checkout.url)) || showMessage(t("payments.sheet.noBrowser"));
   return (
     <>
       <CheckingNotice />
