@@ -54,7 +54,8 @@ module.exports = {
     },
     // A backup would copy trips and papers off the phone, and could bring back a stale queue.
     allowBackup: false,
-    permissions: ["VIBRATE"],
+    // Without exact alarms, Android 12 and later may hold a job's reminder back by up to an hour.
+    permissions: ["VIBRATE", "SCHEDULE_EXACT_ALARM"],
     // WRITE_EXTERNAL_STORAGE stays: on Android 9 and older, expo-image-picker opens no camera without it.
     blockedPermissions: ["READ_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"].map((name) => `android.permission.${name}`)
   },
