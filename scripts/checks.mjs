@@ -1,5 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
+import { ANDROID_BYTECODE, checkSize, WEB_ENTRY } from "./bundle-sizes.mjs";
 import { ensureInstalled } from "./install.mjs";
 import { findPostgres, startPostgres } from "./postgres.mjs";
 import { announce, EXPO_ALONE, MOBILE, node, ROOT, run, together } from "./shell.mjs";
@@ -41,6 +42,7 @@ async function testOnPostgres() {
 
 async function testInBrowser() {
   await ensureWebBuild();
+  announce(checkSize(path.join(MOBILE, "dist"), WEB_ENTRY));
   announce("The app, in Chromium");
   await node(["node_modules/@playwright/test/cli.js", "test"], { env: { TEST_DATABASE_URL: "" } });
 }
@@ -48,8 +50,14 @@ async function testInBrowser() {
 async function exportForPhones() {
   announce("The Android and iOS bundles");
   // Hermes' compiler does not ship for Linux on Arm.
-  const flags = process.platform === "linux" && process.arch !== "x64" ? ["--", "--no-bytecode"] : [];
+  const hasBytecode = process.platform !== "linux" || process.arch === "x64";
+  const flags = hasBytecode ? [] : ["--", "--no-bytecode"];
   await run("npm", ["run", "export:phones", ...flags], { cwd: MOBILE, env: EXPO_ALONE });
+  announce(
+    hasBytecode
+      ? checkSize(path.join(MOBILE, ".expo/phones"), ANDROID_BYTECODE)
+      : "The Android bytecode cannot be measured on this machine."
+  );
 }
 
 export async function testEverything() {

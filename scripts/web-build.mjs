@@ -6,7 +6,7 @@ import zlib from "node:zlib";
 import { ensureInstalled } from "./install.mjs";
 import { announce, expo, MOBILE, PROGRESS, ROOT } from "./shell.mjs";
 
-const SOURCE_FOLDERS = ["rules", "mobile/app", "mobile/assets", "mobile/src"];
+const SOURCE_FOLDERS = ["rules", "mobile/app", "mobile/assets", "mobile/public", "mobile/src"];
 const NOT_BUNDLED = /[\\/](__tests__|testing)[\\/]/;
 const COMPRESSIBLE = /\.(js|css|html|json|ttf|ico|svg)$/;
 // The page is public, and has no use for these.
