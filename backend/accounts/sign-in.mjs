@@ -56,8 +56,13 @@ export async function requestCode(ctx, { phone: typed, language }) {
     await ctx.sms.send({ ...message, to: phone, text: smsText(message, { code }), validityMin: CODE_LIFE / MINUTE });
   } catch (err) {
     ctx.log.error({ err }, "sign-in code not sent");
-    // A code that never left must not use up the number's allowance, nor replace one that did.
-    await saveCode(ctx, phone, before);
+    // A code that never left must not use up the number's allowance, nor replace one that did. Once it has been
+    // guessed at it does count, or a failing gateway would give guesses without end.
+    await ctx.db
+      .updateTable("signInCodes")
+      .set(before)
+      .where((eb) => eb.and({ phone, codeHash: hashOf(phone, code), wrongTries: 0 }))
+      .execute();
     throw refusals.sms_failed();
   }
   return { resendInSec };

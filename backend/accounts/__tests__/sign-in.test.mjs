@@ -88,3 +88,17 @@ test("a user chooses rider or driver until the first booking or application, and
   await (await world.operator()).refused("forbidden", "PATCH", "/me", { role: "rider" });
   assert.equal((await user.patch("/me", { name: " सुनीता ", language: "en" })).name, "सुनीता");
 });
+
+test("a code that could not be sent counts against the number only if it was guessed at", async (t) => {
+  const world = await startWorld(t);
+  const phone = world.newPhone();
+  const request = async () => (await world.anonymous.send("POST", "/auth/otp/request", { phone })).json().error.code;
+  const gateway = t.mock.method(world.ctx.sms, "send", () => Promise.reject(new Error("gateway down")));
+  assert.deepEqual([await request(), await request()], ["sms_failed", "sms_failed"]);
+
+  gateway.mock.mockImplementation(async () => {
+    await world.anonymous.send("POST", "/auth/otp/verify", { phone, code: "000000" });
+    throw new Error("gateway timed out");
+  });
+  assert.deepEqual([await request(), await request()], ["sms_failed", "rate_limited"]);
+});
