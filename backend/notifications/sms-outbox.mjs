@@ -29,12 +29,13 @@ export async function queueSms(ctx, { phone, language }, template, values) {
 
 /** A retried "your taxi is fixed" must not land after the news that it is not. No news outdates an SOS. */
 export async function dropOutdatedSms(ctx, bookingId) {
-  await ctx.db
-    .deleteFrom("smsOutbox")
-    .where("bookingId", "=", bookingId)
-    .where("tries", ">", 0)
-    .where("template", "!=", "sos")
-    .execute();
+  const outdated = (eb) => eb("bookingId", "=", bookingId).and("template", "!=", "sos");
+  const waiting = await ctx.db.selectFrom("smsOutbox").select(["id", "tries"]).where(outdated).execute();
+  for (const { id, tries } of waiting) {
+    // One that has not been tried is still ahead of that news, so it keeps a first try and is stale by the second.
+    const staleAt = ctx.now() + (tries === 0 ? FIRST_RETRY : 0);
+    await ctx.db.updateTable("smsOutbox").set({ staleAt }).where("id", "=", id).execute();
+  }
 }
 
 async function deliver(ctx, { id, phone, template, language, text, tries, staleAt }) {

@@ -47,6 +47,23 @@ test("an SMS that later news has overtaken is dropped", async (t) => {
   assert.deepEqual(sentToRider(), ["booking_cancelled"]);
 });
 
+test("an SMS that is overtaken before its first try gets no second", async (t) => {
+  const world = await startWorld(t);
+  const [rider, driver, operator] = [await world.rider(), await world.driver(), await world.operator()];
+  const { id } = await world.book(rider, { scheduledAt: iso(START + 3 * HOUR) });
+  await operator.post(`/operator/bookings/${id}/assign`, { driverId: driver.id });
+  await operator.post(`/bookings/${id}/cancel`, { reason: "Road closed" });
+  await world.ctx.db.deleteFrom("smsOutbox").where("phone", "!=", rider.phone).execute();
+  world.sentSms.length = 0;
+  t.mock.method(world.ctx.sms, "send", () => Promise.reject(new Error("gateway down")), { times: 1 });
+  await world.advance(0);
+  await world.advance(30 * SECOND);
+  assert.deepEqual(
+    world.sentSms.map(({ template }) => template),
+    ["booking_cancelled"]
+  );
+});
+
 test("notifications are read in order from the last one seen, by their user alone", async (t) => {
   const world = await startWorld(t);
   const rider = await world.rider();
