@@ -14,7 +14,7 @@ export function waitingAt({ waitingFrom, waitPerMin }, until) {
 }
 
 /** The most that may be charged without the rider's approval: 120% of the estimate, rounded down. */
-export const unapprovedLimit = (fareEstimate) => Math.floor((fareEstimate * 6) / 5);
+const unapprovedLimit = (fareEstimate) => Math.floor((fareEstimate * 6) / 5);
 
 /** When waiting alone takes the fare past that limit; null if it never will. */
 export function waitingPassesLimitAt({ waitingFrom, waitPerMin, fareEstimate }) {

@@ -4,7 +4,7 @@ export const PLACE_KINDS = ["village", "market", "town", "city"];
 export const LONGEST_PLACE_NAME = 100;
 
 /** A box around India: it catches swapped and mistyped degrees, not a step across the border. */
-export const INDIA = { lat: [6, 37.5], lng: [68, 97.5] };
+const INDIA = { lat: [6, 37.5], lng: [68, 97.5] };
 
 export const isInIndia = (point) =>
   Object.entries(INDIA).every(([axis, [least, most]]) => point[axis] >= least && point[axis] <= most);

@@ -1,7 +1,7 @@
 import { drivingMs } from "./distance.mjs";
 import { DAY, HOUR, indiaDayStart, MINUTE } from "./india-time.mjs";
 
-export const SOONEST_SCHEDULE = 30 * MINUTE;
+const SOONEST_SCHEDULE = 30 * MINUTE;
 export const FURTHEST_SCHEDULE = 7 * DAY;
 /** The server's allowance for the time that confirming takes. */
 export const CONFIRM_GRACE = 2 * MINUTE;
