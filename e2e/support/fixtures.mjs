@@ -2,6 +2,7 @@ import path from "node:path";
 import { test as base, expect } from "@playwright/test";
 import { startWorld } from "../../backend/testing/world.mjs";
 import { expectAccessible } from "./screens.mjs";
+import { seedStorage } from "./seed-storage.mjs";
 
 export { expect };
 export { button, field, heading, option, see, snap, tab, text } from "./screens.mjs";
@@ -10,14 +11,6 @@ const WEB_DIR = path.resolve(process.env.WEB_DIR ?? path.join(import.meta.dirnam
 
 // The browser's own line about a refused or dropped request; the tests cause both on purpose.
 const FAILED_REQUEST = /^Failed to load resource: (net::|the server responded with a status of (4\d\d|503))/;
-
-// Runs in the page before the app, and only once, so that a reload does not undo a sign-out or a change of language.
-function seedStorage({ session, language }) {
-  if (location.protocol !== "http:" || sessionStorage.getItem("seeded")) return;
-  sessionStorage.setItem("seeded", "true");
-  if (session) sessionStorage.setItem("v1.session", JSON.stringify(session));
-  if (language) localStorage.setItem("v1.phone.language", JSON.stringify(language));
-}
 
 export const test = base.extend({
   /** Passed to `startWorld`: `test.use({ worldOptions: { demo: true } })`. */
