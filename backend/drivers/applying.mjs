@@ -1,7 +1,6 @@
 import { changedItems, endsApproval } from "../../rules/driver-papers.mjs";
 import { findUser, updateProfile } from "../accounts/users.mjs";
 import { newId } from "../db/ids.mjs";
-import { refusals } from "../http/refusals.mjs";
 import { attachUpload, detachUpload } from "../uploads/store.mjs";
 import { holdNumbers } from "./held-numbers.mjs";
 import { recordDriverEvent } from "./history.mjs";
@@ -18,9 +17,7 @@ async function dropUndecided(ctx, { id, papers }) {
 /** Stores a whole application as the driver's next version, to wait for review. */
 export async function submitPapers(ctx, userId, sent) {
   const papers = tidyPapers(sent);
-  const { phone, role } = await findUser(ctx, userId);
-  // The role may have been changed since the request was let in.
-  if (role !== "driver") throw refusals.forbidden();
+  const { phone } = await findUser(ctx, userId);
   const driver = (await findDriver(ctx, userId, { lock: true })) ?? { userId, phone };
   const previous = driver.latest;
   const changed = previous ? changedItems(previous.papers, papers) : [];

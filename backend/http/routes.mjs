@@ -9,9 +9,9 @@ export const PUBLIC = "public";
 const NOTHING = object({});
 
 /** In the body or, for a request that has no JSON body, in the query. */
-export const REQUEST_ID = object({}, { clientRequestId: filledText(100) });
+const REQUEST_ID = object({}, { clientRequestId: filledText(100) });
 
-export const replayKeyOf = ({ user, method, routeOptions, params, body, query }) => ({
+const replayKeyOf = ({ user, method, routeOptions, params, body, query }) => ({
   userId: user.id,
   clientRequestId: body?.clientRequestId ?? query.clientRequestId,
   route: [method, routeOptions.url, ...Object.values(params)].join(" ")
@@ -67,8 +67,12 @@ export function write(app, method, url, { body = NOTHING, act, answer, ...defini
     query: REQUEST_ID,
     body: { ...body, properties: { ...REQUEST_ID.properties, ...body.properties } },
     answer: async (ctx, request) => {
-      if (definition.roles && request.user.deletionRequestedAt) throw refusals.deletion_pending();
-      const recordId = await actOnce(ctx, replayKeyOf(request), (ctx) => act(ctx, request));
+      const recordId = await actOnce(ctx, replayKeyOf(request), (ctx, account) => {
+        // Judged under the user's lock: their previous write may have changed the account since this one was let in.
+        if (definition.roles && account.role !== request.user.role) throw refusals.forbidden();
+        if (definition.roles && account.deletionRequestedAt) throw refusals.deletion_pending();
+        return act(ctx, request);
+      });
       return answer?.(ctx, request, recordId);
     }
   });

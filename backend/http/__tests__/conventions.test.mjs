@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+import { tripRequest } from "../../testing/samples.mjs";
 import { startWorld } from "../../testing/world.mjs";
 
 const JSON_TYPE = { "content-type": "application/json" };
@@ -24,4 +25,17 @@ test("a malformed, oversized or misdirected request gets the contract's refusal"
     assert.deepEqual([response.statusCode, response.json().error.code], [status, code], request[1]);
   }
   assert.equal((await rider.send("PATCH", "/me", "", JSON_TYPE)).json().name, "Test Rider");
+});
+
+test("a booking sent together with a deletion or a change of role never outlives it", async (t) => {
+  const world = await startWorld(t);
+  const trip = tripRequest({ clientRequestId: "one", fareEstimate: 460 });
+  for (const change of [
+    ["POST", "/me/deletion"],
+    ["PATCH", "/me", { role: "driver" }]
+  ]) {
+    const rider = await world.rider();
+    const responses = await Promise.all([rider.send(...change), rider.send("POST", "/bookings", trip)]);
+    assert.equal(responses.filter(({ statusCode }) => statusCode === 200).length, 1, change[1]);
+  }
 });
