@@ -2,7 +2,7 @@ import { MINUTE } from "../../rules/india-time.mjs";
 import { AT_RISK_LEAD, OFFERS_LEAD } from "../../rules/schedule.mjs";
 import { forEachRow } from "../db/for-each-row.mjs";
 import { transact } from "../db/transact.mjs";
-import { lockDriver } from "../dispatch/eligibility.mjs";
+import { findDriverRow } from "../drivers/row-lock.mjs";
 import { notifyOperators } from "../notifications/notify.mjs";
 import { askRiderIfNeeded } from "../payments/trip-fare.mjs";
 import { replaceAndSearch } from "./cancelling.mjs";
@@ -29,7 +29,7 @@ const ON_DEADLINE = {
   },
 
   async silent_driver(ctx, booking) {
-    const position = ctx.positions.latest(booking.driverId, await lockDriver(ctx, booking.driverId));
+    const position = ctx.positions.latest(booking.driverId, await findDriverRow(ctx, booking.driverId));
     if (position?.seenAt >= booking.scheduledAt - OFFERS_LEAD) return;
     await replaceAndSearch(ctx, booking, { cause: "driver_silent" });
   },

@@ -5,9 +5,9 @@ import {
   hasPassed,
   STRIKES_TO_SUSPEND
 } from "../../rules/cancellation.mjs";
-import { lockDriver } from "../dispatch/eligibility.mjs";
 import { strikeCount } from "../dispatch/strikes.mjs";
 import { suspendDriver } from "../drivers/decisions.mjs";
+import { lockDriver } from "../drivers/row-lock.mjs";
 import { requireReason } from "../http/refusals.mjs";
 import { cancelBooking, dropDriver, replaceAndSearch } from "./cancelling.mjs";
 import { refusals } from "./refusals.mjs";

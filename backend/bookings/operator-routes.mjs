@@ -1,6 +1,6 @@
 import { read } from "../http/routes.mjs";
 import { cursor, instant, integer, listOf, object, oneOf, reason, string } from "../http/schemas.mjs";
-import { bookingAction } from "./booking-action.mjs";
+import { bookingAction, itsDriver } from "./booking-action.mjs";
 import { bookingSchema } from "./booking-schema.mjs";
 import { listEvents, listForOperator, OPERATOR_VIEWS } from "./lists.mjs";
 import { closeStuckTrip, markReviewed } from "./operating.mjs";
@@ -35,6 +35,7 @@ export function operatorBookingRoutes(app) {
     summary: "Complete or cancel a stuck trip",
     roles,
     body: object({ outcome: oneOf(["completed", "cancelled"]) }, { reason }),
+    lockFirst: itsDriver,
     act: (ctx, booking, { user, body }) => closeStuckTrip(ctx, user, booking, body)
   });
 

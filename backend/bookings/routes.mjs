@@ -16,7 +16,7 @@ import {
   rupees,
   text
 } from "../http/schemas.mjs";
-import { answerWithBooking, bookingAction } from "./booking-action.mjs";
+import { answerWithBooking, bookingAction, itsDriver } from "./booking-action.mjs";
 import { bookingSchema, paymentMethod } from "./booking-schema.mjs";
 import { showBooking } from "./booking-view.mjs";
 import { createBooking, rescheduleBooking, switchToCash } from "./booking.mjs";
@@ -83,6 +83,7 @@ function driverRoutes(app) {
     summary: "Mark the arrival at the pickup",
     roles,
     body: object({}, coordinates),
+    lockFirst: itsDriver,
     act: (ctx, booking, { body }) => markArrived(ctx, booking, body)
   });
 
@@ -97,6 +98,7 @@ function driverRoutes(app) {
     summary: "End the trip",
     roles,
     body: object({}, coordinates),
+    lockFirst: itsDriver,
     act: (ctx, booking, { body }) => endTrip(ctx, booking, body)
   });
 
@@ -132,6 +134,7 @@ export async function bookingRoutes(app) {
     summary: "Cancel a booking",
     roles: ["rider", "driver", "operator"],
     body: object({}, { reason }),
+    lockFirst: itsDriver,
     act: async (ctx, booking, { user, body }) => {
       // A replacement that this opens is the rider's, not the caller's to see.
       await cancelAs(ctx, user, booking, body.reason);

@@ -7,12 +7,15 @@ import { derivedColumns } from "./timeline.mjs";
 const selectBooking = (db, arg) => db.selectFrom("bookings").selectAll().where("id", "=", arg("id"));
 const findById = prepared(selectBooking);
 const lockById = prepared((db, arg) => selectBooking(db, arg).forNoKeyUpdate());
+const lockByIdIfFree = prepared((db, arg) => selectBooking(db, arg).forNoKeyUpdate().skipLocked());
 const insertRow = preparedInsert("bookings");
 const insertEvent = preparedInsert("bookingEvents");
 
 export const findBooking = async (ctx, id) => (await findById(ctx.db, { id }))[0];
 
 export const lockBooking = async (ctx, id) => (await lockById(ctx.db, { id }))[0];
+
+export const lockBookingIfFree = async (ctx, id) => (await lockByIdIfFree(ctx.db, { id }))[0];
 
 /** A booking is its rider's, its driver's and the operators'. To anyone else it does not exist. */
 export function requireOwn(booking, user) {

@@ -3,6 +3,7 @@ import { endSessionsOf } from "../accounts/sessions.mjs";
 import { cancelBooking } from "../bookings/cancelling.mjs";
 import { releaseDriver } from "../bookings/release-driver.mjs";
 import { lockBooking, openBookingsOf } from "../bookings/store.mjs";
+import { lockDriver } from "../drivers/row-lock.mjs";
 import { refusals } from "./refusals.mjs";
 
 const CAUSE = "account_deleted";
@@ -10,11 +11,17 @@ const CAUSE = "account_deleted";
 // Locked, so that none can get a driver or begin between the check and the cancellation.
 async function lockOpenBookings(ctx, user) {
   const locked = [];
-  for (const { id } of await openBookingsOf(ctx, user)) locked.push(await lockBooking(ctx, id));
+  for (const { id } of await openBookingsOf(ctx, user)) {
+    let booking = await lockBooking(ctx, id);
+    // It may have been replaced while this waited for the lock.
+    while (booking.replacedById && user.role === "rider") booking = await lockBooking(ctx, booking.replacedById);
+    locked.push(booking);
+  }
   return locked.filter((booking) => !isFinished(booking));
 }
 
 export async function requestDeletion(ctx, user) {
+  await lockDriver(ctx, user.id);
   const bookings = await lockOpenBookings(ctx, user);
   if (bookings.some((booking) => isActive(booking, ctx.now()))) throw refusals.active_trip();
 

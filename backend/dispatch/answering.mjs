@@ -1,10 +1,11 @@
 import { straightKm } from "../../rules/distance.mjs";
 import { dropOf, lockBooking, pickupOf } from "../bookings/store.mjs";
 import { prepared } from "../db/prepared.mjs";
+import { lockDriver } from "../drivers/row-lock.mjs";
 import { refusals as general } from "../http/refusals.mjs";
 import { iso } from "../http/schemas.mjs";
 import { assignDriver } from "./assignment.mjs";
-import { findProblem, lockDriver } from "./eligibility.mjs";
+import { findProblem } from "./eligibility.mjs";
 import { passOver, withdrawOffer } from "./offer-store.mjs";
 import { offerToNextDriver } from "./offering.mjs";
 import { refusals } from "./refusals.mjs";
@@ -42,8 +43,8 @@ async function takeOffer(ctx, driverId, id) {
 }
 
 export async function acceptOffer(ctx, driverId, offerId) {
-  const { booking, wasOpen } = await takeOffer(ctx, driverId, offerId);
   const driver = await lockDriver(ctx, driverId);
+  const { booking, wasOpen } = await takeOffer(ctx, driverId, offerId);
   if (!wasOpen || (await findProblem(ctx, booking, driverId))) throw refusals.offer_expired();
   return assignDriver(ctx, booking, driver, driverId);
 }

@@ -1,9 +1,6 @@
 import { jobSpan } from "../../rules/schedule.mjs";
 import { isOpen } from "../bookings/store.mjs";
 
-export const lockDriver = (ctx, userId) =>
-  ctx.db.selectFrom("drivers").selectAll().where("userId", "=", userId).forNoKeyUpdate().executeTakeFirst();
-
 /** What a booking asks of its driver. */
 export const needsOf = (booking, now) => ({
   vehicleClass: booking.vehicleClass,

@@ -35,10 +35,17 @@ export async function withdrawOffer(ctx, match) {
 }
 
 export async function lapseOffers(ctx) {
+  // One that is locked is being closed anyway.
+  const over = ctx.db
+    .selectFrom("offers")
+    .select("id")
+    .where("openUntil", "<=", ctx.now())
+    .forNoKeyUpdate()
+    .skipLocked();
   await ctx.db
     .updateTable("offers")
     .set((eb) => ({ lapsedAt: eb.ref("openUntil"), openUntil: null }))
-    .where("openUntil", "<=", ctx.now())
+    .where("id", "in", over)
     .execute();
 }
 

@@ -1,5 +1,5 @@
 import { needsDriver, OFFER_DURATION } from "../../rules/booking-states.mjs";
-import { lockBooking, saveBooking } from "../bookings/store.mjs";
+import { lockBookingIfFree, saveBooking } from "../bookings/store.mjs";
 import { tellDriver, tellRider } from "../bookings/telling.mjs";
 import { forEachRow } from "../db/for-each-row.mjs";
 import { transact } from "../db/transact.mjs";
@@ -24,8 +24,12 @@ export async function offerToNextDriver(ctx, booking) {
   return saveBooking(ctx, booking, { onlyCashDrivers: Number(onlyCashDrivers) });
 }
 
+/** A booking that is being changed is left to the next sweep: its holder may be waiting for the caller's locks. */
 export const offerBooking = (ctx, id) =>
-  transact(ctx, async (ctx) => offerToNextDriver(ctx, await lockBooking(ctx, id)));
+  transact(ctx, async (ctx) => {
+    const booking = await lockBookingIfFree(ctx, id);
+    if (booking) await offerToNextDriver(ctx, booking);
+  });
 
 /** Bookings that are due an offer and have none open. */
 export const selectAwaitingOffer = (ctx) =>

@@ -1,6 +1,6 @@
 import { prepared } from "../db/prepared.mjs";
+import { lockDriver } from "../drivers/row-lock.mjs";
 import { refusals as general } from "../http/refusals.mjs";
-import { lockDriver } from "./eligibility.mjs";
 import { boxAround, OFFER_RADIUS_KM } from "./nearest-driver.mjs";
 import { withdrawOffer } from "./offer-store.mjs";
 import { offerBooking, selectAwaitingOffer } from "./offering.mjs";

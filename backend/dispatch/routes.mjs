@@ -3,6 +3,7 @@ import { answerWithBooking, bookingAction } from "../bookings/booking-action.mjs
 import { paymentMethod, shownPlace } from "../bookings/booking-schema.mjs";
 import { findBooking, requireOwn } from "../bookings/store.mjs";
 import { driverSchema, showDriver } from "../drivers/driver-view.mjs";
+import { lockDriver } from "../drivers/row-lock.mjs";
 import { vehicleClass } from "../fares/schemas.mjs";
 import { refusals } from "../http/refusals.mjs";
 import { read, route, write } from "../http/routes.mjs";
@@ -112,6 +113,7 @@ function operatorRoutes(app) {
     summary: "Assign a driver; reassigning answers with the replacement",
     roles,
     body: object({ driverId: id }, { replacesDriverId: id, reason }),
+    lockFirst: (ctx, { body }) => lockDriver(ctx, body.driverId),
     act: (ctx, booking, { user, body }) => assignByOperator(ctx, user, booking, body)
   });
 }

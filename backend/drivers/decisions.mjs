@@ -7,13 +7,13 @@ import { refusals } from "./refusals.mjs";
 import { saveStanding } from "./standing.mjs";
 import { requireDriver } from "./store.mjs";
 
-const lockDriver = (ctx, driverId) => requireDriver(ctx, driverId, { lock: true });
+const lockStanding = (ctx, driverId) => requireDriver(ctx, driverId, { lock: true });
 
 const tell = (ctx, driverId, type) => notify(ctx, driverId, type, {}, { sms: true });
 
 /** Writes the review of the version that the operator saw. The driver's lock lets only one decision through. */
 async function decide(ctx, driverId, { version, review, operatorId, reason, items }) {
-  const driver = await lockDriver(ctx, driverId);
+  const driver = await lockStanding(ctx, driverId);
   if (driver.latest.version !== version || driver.latest.review !== "waiting") throw refusals.application_changed();
   await ctx.db
     .updateTable("applications")
@@ -42,7 +42,7 @@ export async function rejectDriver(ctx, driverId, { version, reason, items, oper
 /** With no `operatorId` it is the system's doing, which never fails for the driver's status. */
 export async function suspendDriver(ctx, driverId, { reason, operatorId }) {
   const suspendReason = requireReason(reason);
-  const driver = await lockDriver(ctx, driverId);
+  const driver = await lockStanding(ctx, driverId);
   if (driver.status === "suspended" || driver.status === "rejected") {
     if (operatorId) throw refusals.wrong_driver_status();
     return;
@@ -55,7 +55,7 @@ export async function suspendDriver(ctx, driverId, { reason, operatorId }) {
 
 /** Lifts a suspension only: papers that were never approved, or have been replaced since, still need a review. */
 export async function reinstateDriver(ctx, driverId, { operatorId }) {
-  const driver = await lockDriver(ctx, driverId);
+  const driver = await lockStanding(ctx, driverId);
   if (driver.status !== "suspended") throw refusals.wrong_driver_status();
   await recordDriverEvent(ctx, driverId, "reinstated", { operatorId });
   await tell(ctx, driverId, "driver_reinstated");

@@ -16,7 +16,12 @@ const selectPaymentForUpdate = prepared((db, arg) => byId(db, arg).forNoKeyUpdat
 export const findPayment = async (ctx, id) => (await selectPayment(ctx.db, { id }))[0];
 
 /** The payment of a booking that the caller has locked. */
-export const lockPaymentOf = async (ctx, booking) => (await selectPaymentForUpdate(ctx.db, { id: booking.id }))[0];
+export async function lockPaymentOf(ctx, { id, cancelFee }) {
+  // Paying a trip locks the fees that it carries, so a fee's own changes must take the trip first too.
+  const carriedById = cancelFee > 0 && (await findPayment(ctx, id))?.carriedById;
+  if (carriedById) await lockBooking(ctx, carriedById);
+  return (await selectPaymentForUpdate(ctx.db, { id }))[0];
+}
 
 /** Locks a payment and, first, its booking. */
 export async function lockPayment(ctx, id) {

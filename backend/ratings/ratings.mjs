@@ -1,10 +1,12 @@
 import { refusals as bookingRefusals } from "../bookings/refusals.mjs";
 import { lockBookingFor, saveBooking } from "../bookings/store.mjs";
 import { pageOf } from "../db/paging.mjs";
+import { lockDriverOfBooking } from "../drivers/row-lock.mjs";
 import { iso } from "../http/schemas.mjs";
 import { refusals } from "./refusals.mjs";
 
 export async function rateTrip(ctx, rider, { bookingId, stars, comment }) {
+  await lockDriverOfBooking(ctx, bookingId);
   const booking = await lockBookingFor(ctx, rider, bookingId);
   if (booking.status !== "completed") throw bookingRefusals.invalid_state();
   if (booking.stars) throw refusals.already_rated();

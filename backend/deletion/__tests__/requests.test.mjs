@@ -115,3 +115,15 @@ test("asking again does not put the day off, and afterwards the number starts af
   assert.equal(user.role, null);
   assert.ok(!user.name && !user.deletionRequestedAt);
 });
+
+test("a replacement that opens while its rider asks for deletion is cancelled too", async (t) => {
+  const world = await startWorld(t);
+  const operator = await world.operator();
+  for (let round = 0; round < 5; round++) {
+    const [rider, driver] = [await world.rider(), await world.driver({ online: false })];
+    const { id } = await world.book(rider, { scheduledAt: new Date(world.now() + 5 * HOUR).toISOString() });
+    await operator.post(`/operator/bookings/${id}/assign`, { driverId: driver.id });
+    await Promise.all([driver.send("POST", `/bookings/${id}/cancel`), rider.post("/me/deletion")]);
+    assert.deepEqual((await operator.get("/operator/bookings?view=unassigned")).items, []);
+  }
+});

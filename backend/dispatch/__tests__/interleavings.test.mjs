@@ -34,6 +34,13 @@ const MOVES = {
     ownerOf(booking.driverId)?.send("POST", `/bookings/${booking.id}/${NEXT_STEP[booking.status]}`, booking),
   riderCancels: ({ booking, ownerOf }) => ownerOf(booking.riderId)?.send("POST", `/bookings/${booking.id}/cancel`),
   driverCancels: ({ booking, ownerOf }) => ownerOf(booking.driverId)?.send("POST", `/bookings/${booking.id}/cancel`),
+  suspendBriefly: async (scene) => {
+    const response = await scene.operator.send("POST", `/operator/drivers/${scene.driver.id}/suspend`, {
+      reason: "Test"
+    });
+    await MOVES.reinstate(scene);
+    return response;
+  },
   reinstate: ({ operator, driver }) => operator.send("POST", `/operator/drivers/${driver.id}/reinstate`),
   sweep: ({ world }) => runSweep(world.ctx)
 };
