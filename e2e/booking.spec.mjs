@@ -64,7 +64,7 @@ test("with location denied, a rider types the pickup and pins a village that is 
 }) => {
   const rider = await world.rider();
   const page = await open(rider);
-  await button(page, "Type the pickup place").click();
+  await button(page, "Type the place").click();
   await expect(button(page, "Use my location")).toBeVisible();
   await snap(page, "picker");
   await field(page, "Village, town or PIN code").fill("qqxzzk");
@@ -168,7 +168,7 @@ test("location is explained before it is asked for, and a refusal leaves typing"
   await expect(page.getByRole("dialog")).toContainText("Google");
   await page.getByRole("dialog").getByRole("button").first().click();
   await see(page, "Location is off for this app.");
-  await expect(button(page, "Type the pickup place")).toBeEnabled();
+  await expect(button(page, "Type the place")).toBeEnabled();
 });
 
 test("the vehicle sheet pulls down to show more of the route", async ({ world, open }) => {

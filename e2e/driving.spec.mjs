@@ -113,7 +113,7 @@ test("the driver's screens hold in Hindi on a 320-wide phone", async ({ world, o
   const pickup = { ...PICKUP, text: "हैदरगढ़ के पास, शिव मंदिर के सामने वाली गली" };
   const { startCode } = await world.book(rider, { pickup, passengers: 3, note: "गेहूँ की दो बोरी साथ हैं" });
   const page = await open(driver, { at: northOfPickup(-2), language: "hi", viewport: { width: 320, height: 600 } });
-  for (const [step, label] of ["सवारी लें", "पहुँच गए", "यात्रा शुरू करें", "यात्रा खत्म"].entries()) {
+  for (const [step, label] of ["सवारी लें", "पहुँच गए", "यात्रा शुरू करें", "यात्रा खत्म करें"].entries()) {
     await expect(button(page, label)).toBeInViewport({ ratio: 0.95 });
     if (label === "यात्रा शुरू करें") await field(page, "यात्रा का कोड").fill(startCode);
     await snap(page, `driver-hindi-${step}`);

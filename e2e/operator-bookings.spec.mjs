@@ -94,9 +94,9 @@ test("the operator closes a stuck trip and reads the driver's report, in Hindi",
 
   const page = await open(await world.operator(), { path: "/operator/bookings", language: "hi" });
   await option(page, "चालू 1").click();
-  await expect(button(page, /ड्राइवर की खबर नहीं.*बहुत देर से चल रही है/)).toBeVisible();
+  await expect(button(page, /ड्राइवर की खबर नहीं.*अब तक खत्म नहीं हुई/)).toBeVisible();
   await snap(page, "operator-live-hi");
-  await button(page, /बहुत देर से चल रही है/).click();
+  await button(page, /अब तक खत्म नहीं हुई/).click();
   await see(page, "सुबह 11:00 बजे · खत्म की");
   await button(page, "पूरी मानकर बंद करें").click();
   await field(page, "वजह, रिकॉर्ड के लिए").fill("ड्राइवर का फ़ोन बंद था");

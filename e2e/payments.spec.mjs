@@ -44,11 +44,11 @@ test("Check 10: a declined digital payment stays pending and offers Pay with cas
   await snap(page, "pay-failed");
   await statusOf(trip).toBe("pending");
   await button(page, "Pay with cash").click();
-  await see(page, "Give the driver in cash");
+  await see(page, "Pay the driver in cash");
   await snap(page, "pay-cash");
 
   const driving = await openDriving(open, trip);
-  await see(driving, "Take in cash");
+  await see(driving, "Collect in cash");
   await snap(driving, "collect-cash");
   await button(driving, "Cash collected").click();
   await see(page, "₹460 paid");
@@ -218,11 +218,13 @@ test("a driver reports an unpaid trip, and finds it in the week's earnings", asy
   await expect.poll(async () => (await paymentNow(unpaid)).reported).toBe(true);
 
   await tab(page, "Earnings").click();
-  await see(page, "Whole week · 3 trips");
+  await see(page, "Whole week");
+  await see(page, "3 trips");
   await see(page, "₹920");
   await snap(page, "earnings");
   await page.getByRole("checkbox", { name: "Wed 10 Mar, ₹460" }).click();
-  await see(page, "Yesterday · 1 trip");
+  await see(page, /^Yesterday$/);
+  await see(page, "1 trip");
   await expect(button(page, /Haidargarh to Zaidpur/)).toHaveCount(1);
   await snap(
     await open(people.driver, { path: "/driver/earnings", language: "hi", viewport: { width: 320, height: 640 } }),

@@ -1,3 +1,4 @@
+import { formatRegNo } from "../rules/driver-papers.mjs";
 import { button, expect, heading, option, see, snap, test } from "./support/fixtures.mjs";
 
 /** Stands in for the phone's share sheet and dialler. */
@@ -30,7 +31,7 @@ test("SOS dials 112, alerts the operator, and shares a link that follows the car
   await family.getByRole("link", { name: "Stop updating by itself" }).click();
   await expect(family.getByRole("link", { name: "Update again" })).toBeVisible();
   await expect(heading(family, /The trip is under way/)).toBeVisible();
-  await see(family, booking.driver.regNo);
+  await see(family, formatRegNo(booking.driver.regNo));
   await snap(family, "shared-page");
 
   const desk = await open(await world.operator(), { path: "/operator/bookings", language: "en" });

@@ -254,7 +254,7 @@ test("a paper is renewed before it lapses, and one that lapsed takes the driver 
   await see(page, "You are verified");
 
   const desk = await open(await world.operator(), LAPTOP);
-  await button(desk, /New papers/).click();
+  await option(desk, /New papers/).click();
   await expect(text(desk, "Was: 22 Mar 2027")).toBeInViewport();
   await snap(desk, "verification-renewal-laptop");
   await button(desk, "Approve").click();
@@ -295,8 +295,8 @@ test("the operator searches, zooms, suspends and reinstates, as list and detail 
 
   const page = await open(operator, LAPTOP);
   await field(page, "Name, phone, licence or plate").fill("up 41 bt 0102");
-  await expect(button(page, /Sample Ramesh/)).toHaveCount(0);
-  await button(page, /Sample Imran/).click();
+  await expect(option(page, /Sample Ramesh/)).toHaveCount(0);
+  await option(page, /Sample Imran/).click();
   await see(page, "Insurance: ends in 12 days");
   await expectShown(page, "Driving licence");
   await snap(page, "verification-laptop");
@@ -332,7 +332,7 @@ test("an approved driver who changes the vehicle is warned, then waits again", a
   // As narrow as a 360-wide phone is with its text at 130%.
   const page = await open(await world.driver(), { at: PICKUP, viewport: { width: 277, height: 554 } });
   await tab(page, "Profile").click();
-  await button(page, /My documents/).click();
+  await button(page, /My papers/).click();
   await see(page, "You are verified");
   await snap(page, "verification-approved-narrow");
   await button(page, /^Vehicle/).click();

@@ -42,7 +42,7 @@ test("a whole trip between a rider and a driver, in Hindi", async ({ world, open
   await expect(rider.getByTestId("start-code")).toBeHidden();
   await snap(rider, "hi-riding");
 
-  await button(driver, "यात्रा खत्म").click();
+  await button(driver, "यात्रा खत्म करें").click();
   await button(driver, "हाँ, खत्म करें").click();
   await see(rider, "ड्राइवर को नकद दें");
   await see(rider, fare);

@@ -1,6 +1,7 @@
 // The page behind a shared link. It must open on any phone over any signal: no scripts, no fonts, one request.
 import escapeHtml from "escape-html";
 import { isFinished } from "../../rules/booking-states.mjs";
+import { formatRegNo } from "../../rules/driver-papers.mjs";
 import { instantOf, MINUTE } from "../../rules/india-time.mjs";
 
 const REFRESH_SEC = 15;
@@ -83,7 +84,7 @@ const UPDATE_SWITCHES = {
 /** Shows only what is named here: never a phone number, the rider's name, the note or the start code. */
 export function tripPage(booking, now, paused) {
   const facts = [
-    fact(["गाड़ी", "Vehicle"], booking.driver?.regNo),
+    fact(["गाड़ी", "Vehicle"], booking.driver?.regNo && formatRegNo(booking.driver.regNo)),
     fact(["ड्राइवर", "Driver"], booking.driver?.name),
     fact(["कहाँ से", "From"], booking.pickup.text, dot(PICKUP_COLOUR)),
     fact(["कहाँ तक", "To"], booking.drop.text, dot(DROP_COLOUR))

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { formatRegNo } from "../../../rules/driver-papers.mjs";
 import { DAY, HOUR, MINUTE } from "../../../rules/india-time.mjs";
 import { TEXT_LIMITS } from "../../../rules/text-limits.mjs";
 import { DROP, northOfPickup, PICKUP } from "../../testing/samples.mjs";
@@ -21,7 +22,13 @@ test("the page needs no sign-in or script, and follows the car in both languages
   assert.equal(page.statusCode, 200);
   assert.match(page.headers["content-type"], /^text\/html/);
   assert.equal(page.headers["referrer-policy"], "no-referrer");
-  const expected = [trip.booking.driver.regNo, "Test Driver", "यात्रा चल रही है", "under way", "q=26.60000,81.36000"];
+  const expected = [
+    formatRegNo(trip.booking.driver.regNo),
+    "Test Driver",
+    "यात्रा चल रही है",
+    "under way",
+    "q=26.60000,81.36000"
+  ];
   for (const words of expected) assert.ok(page.body.includes(words), words);
   assert.doesNotMatch(page.body, /<script|NaN|undefined/);
   assert.equal(page.headers.refresh, "15");

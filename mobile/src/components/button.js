@@ -1,7 +1,9 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { use } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { corner, fills, palette, size, space, tint } from "@/design/tokens";
 import { Icon } from "./icon";
+import { InEvenRow } from "./layout";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -15,7 +17,7 @@ export function Button({ label, icon, kind = "primary", busy, disabled, style, .
       aria-busy={busy}
       disabled={Boolean(disabled || busy)}
       {...props}
-      style={[styles.button, styles[kind], style]}
+      style={[styles.button, styles[kind], use(InEvenRow) && styles.tall, style]}
     >
       {kind === "primary" && <LinearGradient {...fills.action} style={StyleSheet.absoluteFill} />}
       {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon icon={icon} tone={tone} />}
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
   secondary: { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.tile },
   danger: { borderWidth: 1, borderColor: tint("danger", 0.5), backgroundColor: tint("danger", 0.08) },
   quiet: { minHeight: size.target },
+  tall: { flexGrow: 1 },
   label: { flexShrink: 1 },
   square: {
     width: size.target,

@@ -1,6 +1,9 @@
-import { Children } from "react";
+import { Children, createContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { palette, space } from "@/design/tokens";
+
+/** True inside an `even` Row, where a button grows to the height of its neighbour. */
+export const InEvenRow = createContext(false);
 
 /** Children side by side. With `even` they share the width and the height equally. */
 export function Row({ gap = space.close, even, wrap, style, children, ...props }) {
@@ -9,7 +12,7 @@ export function Row({ gap = space.close, even, wrap, style, children, ...props }
       {even
         ? Children.toArray(children).map((child) => (
             <View key={child.key} style={styles.share}>
-              {child}
+              <InEvenRow value={true}>{child}</InEvenRow>
             </View>
           ))
         : children}

@@ -71,7 +71,7 @@ export function PhotoField({ label, hint, photo, onChange, front, error, slot = 
       )}
       {isDenied && (
         <Notice tone="caution" icon={CameraOff} message={errorText(camera.error)}>
-          <Button kind="secondary" icon={Settings} label={t("verification.photo.settings")} onPress={openAppSettings} />
+          <Button kind="secondary" icon={Settings} label={t("common.openSettings")} onPress={openAppSettings} />
         </Notice>
       )}
     </Column>

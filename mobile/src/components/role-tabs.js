@@ -92,7 +92,15 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
     backgroundColor: palette.raised
   },
-  tab: { flex: 1, minWidth: 0, alignItems: "center", justifyContent: "center", borderRadius: corner.card - 1 },
+  // A long label borrows room from the short ones before it is cut.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 42,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.card - 1
+  },
   active: { backgroundColor: tint("accent", 0.14) },
   label: { fontSize: 12 },
   count: {

@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
   ),
   regular: { fontFamily: fontFamily.regular },
   bold: { fontFamily: fontFamily.bold },
-  center: { textAlign: "center" }
+  center: { maxWidth: "100%", textAlign: "center" }
 });

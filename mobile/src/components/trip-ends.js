@@ -36,6 +36,6 @@ export function TripEnd({ end, place, note, brief }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   detail: { top: 0 }
 });

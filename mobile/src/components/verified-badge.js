@@ -9,6 +9,7 @@ import { space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { fullDate, numberPlate } from "@/locales/format";
 import { useRead } from "@/state/reads";
+import { Figure } from "./figure";
 import { Icon } from "./icon";
 import { Column, Row } from "./layout";
 import { ZoomablePhoto } from "./photo";
@@ -16,7 +17,6 @@ import { Pill } from "./pill";
 import { Awaiting } from "./placeholder";
 import { Sheet } from "./sheet";
 import { Heading, Text } from "./text";
-import { Tile } from "./tile";
 
 /** The mark on a trip's driver. It opens what stands behind it. */
 export function VerifiedBadge({ bookingId }) {
@@ -52,7 +52,7 @@ function Panel({ name, photoUrl, vehicle, checked, checkedAt, experienceYears, t
       </Row>
       <Row even>
         {figures.map(([figure, value]) => (
-          <Tile key={figure} title={String(value)} subtitle={t(`verification.badge.${figure}`)} style={styles.figure} />
+          <Figure key={figure} label={t(`verification.badge.${figure}`)} value={value} />
         ))}
       </Row>
       <Column gap={space.tight}>
@@ -83,6 +83,5 @@ function Sight({ caption, ...photo }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 124 },
-  figure: { flexGrow: 1, justifyContent: "flex-start" }
+  photo: { height: 124 }
 });

@@ -10,6 +10,26 @@ import { useSession } from "./session";
 const TOAST_MS = 5000;
 // Where a type's text may be: here, or beside the other texts of its subject.
 const TEXT_SCOPES = ["notices", "verification.notices", "payments.notices", "profile.notices", "operator.notices"];
+// A trip's own screens say these themselves, and a toast would cover the words.
+const SAID_BY_TRIP_SCREENS = [
+  "trip_started",
+  "no_driver",
+  "driver_late",
+  "only_cash_drivers",
+  "fare_approval",
+  "payment_failed",
+  "payment_received"
+];
+
+let bookingInView;
+
+/** For `useFocusEffect` on a screen about one booking. */
+export function whileBookingInView(id) {
+  bookingInView = id;
+  return () => {
+    if (bookingInView === id) bookingInView = undefined;
+  };
+}
 
 export const showMessage = (text) => Toast.show({ type: "info", text1: text, visibilityTime: TOAST_MS });
 
@@ -33,12 +53,17 @@ function noticeText(type, payload) {
   return translate(key, { ...payload, why, when, regNo, defaults: others.map((scope) => ({ scope })) });
 }
 
+function isOnScreen(type, { bookingId }) {
+  // Pay opens by itself at the end of a trip.
+  if (type === "trip_completed") return true;
+  return Boolean(bookingId) && bookingId === bookingInView && SAID_BY_TRIP_SCREENS.includes(type);
+}
+
 export const refreshNoticed = () => refresh("/bookings", "/drivers/", "/operator/", "/payments/", "/earnings");
 
 /** Tells the user of something that happened, and brings what is on screen up to date with it. */
 export function notify(userId, type, payload = {}) {
   if (userId !== useSession.getState().user?.id) return;
-  // Pay opens by itself at the end of a trip, and a toast would cover its amount.
-  if (type !== "trip_completed" || AppState.currentState === "background") announce(noticeText(type, payload));
+  if (!isOnScreen(type, payload) || AppState.currentState === "background") announce(noticeText(type, payload));
   refreshNoticed();
 }

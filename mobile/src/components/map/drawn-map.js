@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Path } from "react-native-svg";
 import { palette, space, tint } from "@/design/tokens";
@@ -61,14 +61,18 @@ function MapText({ style, ...props }) {
   return <Text size="small" numberOfLines={1} allowFontScaling={false} {...props} style={[styles.text, style]} />;
 }
 
-function Marker({ kind, label, labelAbove, x, y }) {
+function Marker({ kind, label, labelAbove, lat, lng, x, y }) {
   const [position] = useState(() => new Animated.ValueXY({ x, y }));
+  const lastPlace = useRef({ lat, lng });
   useEffect(() => {
-    if (kind !== "driver") return position.setValue({ x, y });
+    // When only the map has changed its size or scale, the car must stay on its line.
+    const hasMoved = lastPlace.current.lat !== lat || lastPlace.current.lng !== lng;
+    lastPlace.current = { lat, lng };
+    if (kind !== "driver" || !hasMoved) return position.setValue({ x, y });
     const glide = Animated.timing(position, { toValue: { x, y }, duration: GLIDE_MS, useNativeDriver: false });
     glide.start();
     return glide.stop;
-  }, [kind, position, x, y]);
+  }, [kind, position, lat, lng, x, y]);
   return (
     <Animated.View testID={`marker-${kind}`} style={[styles.marker, { transform: position.getTranslateTransform() }]}>
       <MarkerBadge kind={kind} />

@@ -26,6 +26,14 @@ export const common = {
   placeRemoved: "Address removed",
   km: "%{km} km",
   metres: "%{metres} m",
+  route: "%{pickup} to %{drop}",
+  note: "Note: %{note}",
+  callPerson: "Call %{name}",
+  noDialler: "This device can't make calls. Use a phone.",
+  openSettings: "Open settings",
+  history: "History",
+  reason: "Reason",
+  roles: { rider: "Rider", passenger: "Passenger", driver: "Driver", operator: "Operator" },
   seats: "%{count} seats",
   tabs: {
     home: "Home",
@@ -112,6 +120,6 @@ export const common = {
     wrong_start_code: "That start code is wrong. Ask the rider for it again.",
     start_code_locked: "Too many wrong codes. Wait a minute and try again.",
     driver_not_eligible: "This driver can't take this trip. Choose another.",
-    driver_not_approved: "You can go online once your documents are approved."
+    driver_not_approved: "You can go online once your papers are approved."
   }
 };

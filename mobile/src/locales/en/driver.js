@@ -1,5 +1,4 @@
 export const driver = {
-  home: "Driver",
   online: "Online",
   offline: "Off duty",
   goOnline: "Go online",
@@ -7,7 +6,6 @@ export const driver = {
   offlineHint: "Go online to get rides near you.",
   waitingTitle: "Waiting for a ride",
   waitingHint: "Your phone will vibrate when one comes.",
-  today: "Today",
   trips: "Trips",
   rating: "Rating",
   strikes: {
@@ -16,7 +14,6 @@ export const driver = {
   },
   locationTitle: "Location is not allowed",
   locationHint: "You can't be online without it, and riders can't see your car. Allow it in your settings.",
-  openSettings: "Open settings",
   reportUnsent: "Your report has not reached the operator",
 
   offerNow: "New ride · Now",
@@ -31,18 +28,14 @@ export const driver = {
   jobs: "Scheduled jobs",
   noJobs: "None yet. Rides booked for later appear here once they are yours.",
   job: "Scheduled job",
-  route: "%{pickup} to %{drop}",
   keepJob: "Be online by this time to keep your job: %{when}.",
   keepJobNow: "Your pickup is near. Go online now, or the job goes to another driver.",
 
   trip: "Trip",
   openTrip: "Open the trip",
   step: { assigned: "Go to the pickup", arrived: "At the pickup", in_progress: "On the trip" },
-  rider: "Rider",
-  note: "Note: %{note}",
   navigate: "Navigate",
   noMapsApp: "This phone has no maps app. Call the rider for directions.",
-  noDialler: "This device can't make calls. Use a phone.",
 
   arrived: "Arrived",
   farTitle: "You seem to be %{distance} from the pickup",

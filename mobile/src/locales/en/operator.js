@@ -1,5 +1,4 @@
 export const operator = {
-  roles: { rider: "Rider", passenger: "Passenger", driver: "Driver", operator: "Operator" },
   bookings: {
     views: {
       unassigned: {
@@ -37,15 +36,12 @@ export const operator = {
   },
   booking: {
     title: "Booking",
-    note: "Note: %{note}",
-    call: "Call %{name}",
     lastSeen: "Last position, %{ago}: %{at}",
-    replaced: "The driver fell away, so this trip goes on as a new booking.",
+    replaced: "The driver dropped out, so this trip goes on as a new booking.",
     openReplacement: "Open the new booking",
     openEarlier: "See the earlier driver's booking",
     payment: "Payment of %{amount}",
-    paymentHint: "See, lower, waive or settle it",
-    history: "History"
+    paymentHint: "See, lower, waive or settle it"
   },
   drivers: {
     title: "Choose a driver",
@@ -55,7 +51,7 @@ export const operator = {
     unsuitable: "Cannot take it",
     assign: "Assign %{name}",
     online: "Online",
-    offline: "Offline",
+    offline: "Off duty",
     away: "%{distance} away, %{ago}",
     neverSeen: "Has never been online",
     problems: {
@@ -71,7 +67,7 @@ export const operator = {
     reason: "Reason, for the record",
     assign: {
       question: "Assign %{name}?",
-      effect: "Pickup: %{when}. The rider and the driver are told. Call first if the driver is offline.",
+      effect: "Pickup: %{when}. The rider and the driver are told. Call first if the driver is off duty.",
       confirm: "Assign"
     },
     reassign: {
@@ -145,7 +141,7 @@ export const operator = {
     },
     roadFactorHint:
       "Road distance is the straight line times this, in every class. About 1.25 in the plains, 1.5 to 2 in the hills.",
-    limits: "Write a number from %{min} to %{max}, with at most %{decimals} digits after the point.",
+    limits: "Write %{min} to %{max}, with up to %{decimals} decimals.",
     wholeLimits: "Write whole rupees from %{min} to %{max}.",
     samples: "Sample fares: %{vehicle}",
     atNight: "%{distance} at night",

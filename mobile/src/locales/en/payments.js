@@ -5,7 +5,6 @@ export const payments = {
   soFar: "Fare so far",
   reported: "Reported",
   nothingDue: "There is nothing to pay on this trip now.",
-  route: "%{pickup} to %{drop}",
   trips: { one: "%{count} trip", other: "%{count} trips" },
   wholeRupees: "Enter whole rupees, from ₹1 to %{most}.",
   qrLabel: "UPI QR code for %{amount}",
@@ -65,7 +64,7 @@ export const payments = {
   pay: {
     title: "Pay",
     amount: "Pay %{amount}",
-    cash: "Give the driver in cash",
+    cash: "Pay the driver in cash",
     cashHint: "Your receipt will appear here when the driver confirms.",
     digital: "To pay",
     digitalHint: "Already paid the driver? Don't pay again. Your receipt will appear here when the driver confirms.",
@@ -108,8 +107,8 @@ export const payments = {
   },
   collect: {
     title: "Payment",
-    cash: "Take in cash",
-    scan: "Ask the rider to scan and pay",
+    cash: "Collect in cash",
+    scan: "Ask the rider to scan",
     checkOwnApp: "Check your own UPI app or bank SMS, not the rider's screen.",
     showQr: "Show UPI QR",
     cashTaken: "Cash collected",
@@ -177,10 +176,7 @@ export const payments = {
     choose: "Choose a payment to see it",
     one: "Payment",
     receipt: "Receipt %{receiptNo}",
-    rider: "Rider",
-    call: "Call %{name}",
     openTrip: "Open the booking",
-    history: "History",
     carried: "This fee is part of the rider's later trip, which is not paid yet.",
     collectedBy: "%{collector} collected this fee. It is owed to %{driver}.",
     collectedOnline: "This fee was paid online. It is owed to %{driver}.",
@@ -188,7 +184,6 @@ export const payments = {
     refunding: "The processor is sending %{amount} back to the rider."
   },
   adjust: {
-    reason: "Reason",
     charge: "New amount",
     amount: "Amount to refund",
     settle: "Mark settled",

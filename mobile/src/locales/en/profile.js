@@ -5,14 +5,14 @@ export const profile = {
   nameRequired: "Please write a name.",
   nameHints: {
     rider: "Your driver sees this name.",
-    driver: "Riders see the name in your documents, not this one.",
+    driver: "Riders see the name on your papers, not this one.",
     operator: "It is recorded beside the changes that you make."
   },
   language: "Language",
   notNow: "Not now",
   links: {
     savedPlaces: { title: "Saved places", subtitle: "Home, market, hospital and your own" },
-    documents: { title: "My documents", subtitle: "Licence, vehicle and UPI ID" },
+    documents: { title: "My papers", subtitle: "Licence, vehicle and UPI ID" },
     places: { title: "Places", subtitle: "Add or correct a village or market" },
     comments: { title: "Riders' comments", subtitle: "What riders wrote about their trips" },
     privacy: { title: "Privacy", subtitle: "What is kept, and who sees it" }

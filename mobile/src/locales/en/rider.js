@@ -9,7 +9,7 @@ export const rider = {
     addPlace: "Add a place: %{name}",
     tripTo: "Trip to %{place}",
     lastPickup: "Same as last time",
-    typePickup: "Type the pickup place",
+    typePickup: "Type the place",
     changePickup: "Change pickup"
   },
   place: {
@@ -68,8 +68,7 @@ export const rider = {
     rounding: "Rounding",
     tolls: "Tolls",
     atActuals: "Paid at actuals",
-    estimate: "Estimate",
-    previousDues: "Earlier cancellation fee"
+    estimate: "Estimate"
   },
   confirm: {
     title: "Confirm",
@@ -121,7 +120,6 @@ export const rider = {
     toGo: "%{eta} to go",
     seen: "Seen %{ago}",
     notSeen: "No position yet",
-    driver: "Driver",
     photoOf: "Photo of the driver",
     rating: "★ %{stars}",
     code: "Tell the driver this code once you are seated",

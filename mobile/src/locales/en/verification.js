@@ -7,7 +7,7 @@ export const verification = {
   sentAt: "Sent: %{when}",
   noRidesYet: "No rides for now",
   seePapers: "See my papers",
-  tapToChange: "Tap one to change or renew it",
+  tapToChange: "Tap to change or renew",
   notSent: "Your papers were not sent",
   photoLost: "A photo did not reach us. Send again, and retake any photo that is blank.",
   fix: "Fix and send again",
@@ -56,8 +56,7 @@ export const verification = {
     turn: "Turn the photo",
     kept: "Saved on this phone",
     sending: "Uploading",
-    sent: "Uploaded",
-    settings: "Open settings"
+    sent: "Uploaded"
   },
   photoHint: {
     portrait: "Face the light, with no sunglasses or cap",
@@ -108,7 +107,7 @@ export const verification = {
     endsApproval: {
       title: "This needs a new verification",
       message:
-        "You changed your name, photo, licence number or vehicle. You will go offline until it is checked, and jobs that have not started will go to other drivers."
+        "You changed your name, photo, licence number or vehicle. You will be off duty until it is checked, and jobs that have not started will go to other drivers."
     }
   },
   sending: {
@@ -197,7 +196,6 @@ export const verification = {
   },
   reject: {
     title: "Why are you rejecting?",
-    reason: "Reason",
     needsReason: "Choose a reason, or write one.",
     asWritten: "The driver reads this as you write it.",
     preview: "The driver will read, in their own language: “%{reason}”",
@@ -218,7 +216,7 @@ export const verification = {
   suspend: {
     label: "Suspend",
     title: "Suspend %{name}?",
-    message: "The driver goes offline at once, loses jobs that have not started, and reads your reason."
+    message: "The driver goes off duty at once, loses jobs that have not started, and reads your reason."
   },
   reinstate: {
     label: "Reinstate",
@@ -232,8 +230,6 @@ export const verification = {
     reinstate: "%{name}: reinstated."
   },
   history: {
-    title: "History",
-    by: "By %{operator}",
     submitted: "Version %{version} sent",
     approved: "Version %{version} approved",
     rejected: "Version %{version} rejected",

@@ -1,5 +1,4 @@
 export const operator = {
-  roles: { rider: "सवारी", passenger: "यात्री", driver: "ड्राइवर", operator: "ऑपरेटर" },
   bookings: {
     views: {
       unassigned: {
@@ -29,23 +28,20 @@ export const operator = {
   flags: {
     sos: { title: "SOS", advice: "सवारी को अभी कॉल करें। जवाब न मिले, तो 112 को गाड़ी का नंबर और जगह बताएँ।" },
     at_risk: { title: "समय कम है", advice: "यात्रा 30 मिनट के अंदर है। किसी ड्राइवर से बात करके उसे तय करें।" },
-    driver_late: { title: "ड्राइवर देर से है", advice: "20 मिनट से ज़्यादा देर हो गई। ड्राइवर को कॉल करें या बदलें।" },
+    driver_late: { title: "ड्राइवर को देर हुई", advice: "20 मिनट से ज़्यादा देर हो गई। ड्राइवर को कॉल करें या बदलें।" },
     driver_silent: { title: "ड्राइवर की खबर नहीं", advice: "5 मिनट से लोकेशन नहीं आई। ड्राइवर को कॉल करें।" },
-    overdue: { title: "बहुत देर से चल रही है", advice: "दोनों को कॉल करें। यात्रा हो चुकी हो, तो इसे बंद करें।" },
+    overdue: { title: "अब तक खत्म नहीं हुई", advice: "दोनों को कॉल करें। यात्रा हो चुकी हो, तो इसे बंद करें।" },
     ended_far: { title: "मंज़िल से दूर खत्म हुई", advice: "सवारी से पूछें। यात्रा अधूरी रही हो, तो भुगतान घटाएँ।" },
     reported: { title: "ड्राइवर की रिपोर्ट", advice: "बिना नेटवर्क किया गया काम दर्ज नहीं हो सका। नीचे ब्योरा देखें।" }
   },
   booking: {
     title: "बुकिंग",
-    note: "नोट: %{note}",
-    call: "%{name} को कॉल करें",
     lastSeen: "आखिरी लोकेशन, %{ago}: %{at}",
     replaced: "ड्राइवर हट गया, इसलिए यह यात्रा नई बुकिंग में जारी है।",
     openReplacement: "नई बुकिंग खोलें",
     openEarlier: "पिछले ड्राइवर वाली बुकिंग देखें",
     payment: "%{amount} का भुगतान",
-    paymentHint: "देखें, घटाएँ, माफ़ करें या निपटाएँ",
-    history: "अब तक का ब्योरा"
+    paymentHint: "देखें, घटाएँ, माफ़ करें या निपटाएँ"
   },
   drivers: {
     title: "ड्राइवर चुनें",
@@ -55,13 +51,13 @@ export const operator = {
     unsuitable: "ये नहीं ले सकते",
     assign: "%{name} को तय करें",
     online: "ऑनलाइन",
-    offline: "ऑफ़लाइन",
+    offline: "ड्यूटी बंद",
     away: "%{distance} दूर, %{ago}",
     neverSeen: "कभी ऑनलाइन नहीं हुए",
     problems: {
       not_approved: "मंज़ूरी नहीं है",
-      documents_expired: "यात्रा के समय तक एक कागज़ खत्म है",
-      wrong_class: "गाड़ी दूसरी किस्म की है",
+      documents_expired: "यात्रा के समय तक एक कागज़ की तारीख निकल जाएगी",
+      wrong_class: "गाड़ी दूसरे प्रकार की है",
       too_few_seats: "सीटें कम हैं",
       overlapping_job: "उस समय दूसरी सवारी है",
       trip_under_way: "अभी यात्रा पर हैं"
@@ -71,7 +67,7 @@ export const operator = {
     reason: "वजह, रिकॉर्ड के लिए",
     assign: {
       question: "%{name} को तय करना है?",
-      effect: "समय: %{when}। सवारी और ड्राइवर को खबर जाएगी। ड्राइवर ऑफ़लाइन हो, तो पहले कॉल कर लें।",
+      effect: "समय: %{when}। सवारी और ड्राइवर को खबर जाएगी। ड्राइवर की ड्यूटी बंद हो, तो पहले कॉल कर लें।",
       confirm: "तय करें"
     },
     reassign: {
@@ -128,8 +124,8 @@ export const operator = {
       toll: "टोल",
       removeToll: "टोल हटाया",
       end: "खत्म की",
-      collect: "पैसे लिए",
-      notPaid: "पैसे नहीं मिले"
+      collect: "पैसा लिया",
+      notPaid: "पैसा नहीं मिला"
     },
     methods: { cash: "नकद", upi: "UPI" }
   },
@@ -139,14 +135,14 @@ export const operator = {
       baseFare: "शुरुआती किराया",
       perKm: "प्रति किमी",
       minFare: "कम से कम किराया",
-      nightMultiplier: "रात में गुणा",
+      nightMultiplier: "रात में कितने गुना",
       waitPerMin: "इंतज़ार, प्रति मिनट",
       roadFactor: "सड़क का घुमाव"
     },
     roadFactorHint: "सीधी दूरी को इससे गुणा करके हर गाड़ी की सड़क दूरी बनती है। मैदान में करीब 1.25, पहाड़ में 1.5 से 2।",
     limits: "%{min} से %{max} तक की संख्या लिखें। दशमलव के बाद %{decimals} अंक तक चलेंगे।",
     wholeLimits: "%{min} से %{max} तक पूरे रुपये लिखें।",
-    samples: "किराये के नमूने: %{vehicle}",
+    samples: "किराए के नमूने: %{vehicle}",
     atNight: "रात में %{distance}",
     fromTo: "%{from} → %{to}",
     review: "जाँचें और सेव करें",
@@ -156,7 +152,7 @@ export const operator = {
     changes: "किसने क्या बदला",
     allClasses: "सभी गाड़ियाँ",
     noChanges: "अभी कोई बदलाव नहीं हुआ",
-    noChangesHint: "शुरू वाले किराये ही लागू हैं।"
+    noChangesHint: "शुरू वाले किराए ही लागू हैं।"
   },
   comments: { none: "अभी कोई राय नहीं आई", noneHint: "रेटिंग देते समय सवारी जो लिखती है, वह यहाँ दिखता है।" },
   notices: { sos: "एक सवारी ने SOS दबाया है। अभी बुकिंग खोलें।" }

@@ -5,7 +5,7 @@ export const rider = {
     hello: "नमस्ते",
     helloName: "नमस्ते, %{name}",
     prompt: "आज कहाँ चलना है?",
-    saved: "सहेजी हुई जगहें",
+    saved: "सेव की हुई जगहें",
     addPlace: "जगह जोड़ें: %{name}",
     tripTo: "%{place} की यात्रा",
     lastPickup: "पिछली बार वाली जगह",
@@ -68,8 +68,7 @@ export const rider = {
     rounding: "पूरे रुपये करने पर",
     tolls: "टोल",
     atActuals: "जितना लगे, उतना",
-    estimate: "अनुमानित किराया",
-    previousDues: "पिछली रद्द यात्रा का शुल्क"
+    estimate: "अनुमानित किराया"
   },
   confirm: {
     title: "बुकिंग पक्की करें",
@@ -119,9 +118,8 @@ export const rider = {
     pickupAt: "गाड़ी %{time} आएगी",
     arrived: "गाड़ी आ गई है",
     toGo: "%{eta} बाकी",
-    seen: "%{ago} यहाँ थे",
+    seen: "लोकेशन %{ago} मिली",
     notSeen: "लोकेशन अभी नहीं मिली",
-    driver: "ड्राइवर",
     photoOf: "ड्राइवर की फ़ोटो",
     rating: "★ %{stars}",
     code: "बैठने पर यह कोड ड्राइवर को बताएँ",
@@ -149,7 +147,7 @@ export const rider = {
   cancel: {
     question: "यह यात्रा रद्द करें?",
     forFree: "मुफ़्त में रद्द करें",
-    withFee: "%{fee} शुल्क पर रद्द करें",
+    withFee: "रद्द करें, %{fee} लगेंगे",
     free: "अभी रद्द करना मुफ़्त है",
     freeFor: "अगले %{left} मिनट तक रद्द करना मुफ़्त है",
     freeUntil: "%{when} तक रद्द करना मुफ़्त है",
@@ -163,7 +161,7 @@ export const rider = {
     },
     callDriver: "ड्राइवर को कॉल करें",
     confirm: "यात्रा रद्द करें",
-    confirmWithFee: "%{fee} शुल्क के साथ रद्द करें",
+    confirmWithFee: "रद्द करें, %{fee} लगेंगे",
     keep: "यात्रा रहने दें"
   },
   ended: {

@@ -1,6 +1,6 @@
 export const verification = {
   title: "आपके कागज़",
-  optional: "%{label} (ज़रूरी नहीं)",
+  optional: "%{label} (चाहें तो)",
   added: "जुड़ गया",
   notAdded: "नहीं जोड़ा",
   years: { one: "%{count} साल", other: "%{count} साल" },
@@ -28,7 +28,7 @@ export const verification = {
     registration: "आरसी (RC)",
     insurance: "बीमा",
     permit: "परमिट",
-    upi: "UPI आईडी"
+    upi: "UPI ID"
   },
   section: {
     portrait: "नाम और फ़ोटो",
@@ -44,7 +44,7 @@ export const verification = {
     experienceYears: "कितने साल का अनुभव",
     licenceNo: "लाइसेंस नंबर",
     expiresOn: "कब तक मान्य",
-    upiId: "UPI आईडी",
+    upiId: "UPI ID",
     vehicle: { regNo: "गाड़ी नंबर", vehicleClass: "गाड़ी का प्रकार", seats: "सवारी की सीटें" }
   },
   photo: {
@@ -56,8 +56,7 @@ export const verification = {
     turn: "फ़ोटो घुमाएँ",
     kept: "फ़ोन में सेव है",
     sending: "भेज रहे हैं",
-    sent: "पहुँच गई",
-    settings: "सेटिंग खोलें"
+    sent: "फ़ोटो पहुँच गई"
   },
   photoHint: {
     portrait: "चेहरे पर रोशनी हो, काला चश्मा या टोपी न हो",
@@ -75,13 +74,13 @@ export const verification = {
     resume: "बाकी कागज़ पूरे करें"
   },
   form: {
-    step: "%{total} में से कदम %{number}",
+    step: "%{total} में से भाग %{number}",
     ridersSee: "यह सवारी को दिखेगा",
     operatorsSee: "यह सवारी को कभी नहीं दिखता",
     expiryOf: "कब तक मान्य: %{paper}",
     dateHint: "दिन, महीना, साल: 25.03.2031",
     extras: "ये ज़रूरी नहीं हैं। सवारी को बताया जाता है कि इनमें से किसकी जाँच हुई है।",
-    upi: "सवारी का पैसा सीधे इसी आईडी में आएगा",
+    upi: "सवारी का पैसा सीधे इसी ID में आएगा",
     remove: "यह कागज़ रहने दें",
     check: "एक बार देख लें। कुछ बदलना हो तो उस पर दबाएँ।",
     blocked: "ऊपर जो लाल है, उसे पूरा करें।",
@@ -95,7 +94,7 @@ export const verification = {
     licenceNo: "लाइसेंस पर लिखा नंबर अंग्रेज़ी अक्षरों और अंकों में लिखें।",
     regNo: "नंबर प्लेट पर लिखा नंबर अंग्रेज़ी अक्षरों और अंकों में लिखें।",
     vehicleClass: "गाड़ी का प्रकार चुनें।",
-    upiId: "UPI आईडी name@bank जैसी होती है। अपने UPI ऐप में देखकर लिखें।",
+    upiId: "UPI ID name@bank जैसी होती है। अपने UPI ऐप में देखकर लिखें।",
     date: "दिन, महीना और साल लिखें, जैसे 25.03.2031",
     expired: "यह तारीख निकल चुकी है। नया कागज़ और उसकी नई तारीख डालें।",
     photo: "यह फ़ोटो लें।"
@@ -107,20 +106,20 @@ export const verification = {
     endsApproval: {
       title: "इसकी जाँच दोबारा होगी",
       message:
-        "आपने नाम, फ़ोटो, लाइसेंस नंबर या गाड़ी बदली है। जाँच होने तक आप ऑफ़लाइन रहेंगे, और जो सवारियाँ शुरू नहीं हुईं वे दूसरे ड्राइवरों को मिलेंगी।"
+        "आपने नाम, फ़ोटो, लाइसेंस नंबर या गाड़ी बदली है। जाँच होने तक आपकी ड्यूटी बंद रहेगी, और जो सवारियाँ शुरू नहीं हुईं वे दूसरे ड्राइवरों को मिलेंगी।"
     }
   },
   sending: {
     title: "कागज़ भेजे जा रहे हैं",
     photos: "%{total} में से %{done} फ़ोटो पहुँचीं",
-    message: "ये फ़ोन में सुरक्षित हैं। ऐप खुला हो और सिग्नल आए, तो अपने आप चले जाएँगे।"
+    message: "ये फ़ोन में सुरक्षित हैं। ऐप खुला हो और नेटवर्क आए, तो अपने आप चले जाएँगे।"
   },
   standing: {
     pending: "जाँच का इंतज़ार है",
     approved: "आप सत्यापित हैं",
     rejected: "कागज़ों में सुधार चाहिए",
     suspended: "आपका खाता रोका गया है",
-    expired: "एक कागज़ खत्म हो गया है"
+    expired: "एक कागज़ की तारीख निकल गई"
   },
   advice: {
     pending: "ऑपरेटर आपके कागज़ जाँचेंगे और हम आपको SMS भेजेंगे। उसके बाद आप ऑनलाइन हो सकेंगे।",
@@ -158,7 +157,7 @@ export const verification = {
     approved: "मंज़ूर",
     rejected: "नामंज़ूर",
     suspended: "रोक लगी",
-    expired: "कागज़ खत्म",
+    expired: "तारीख निकल गई",
     renewal: "नए कागज़"
   },
   queue: {
@@ -196,7 +195,6 @@ export const verification = {
   },
   reject: {
     title: "नामंज़ूर क्यों कर रहे हैं?",
-    reason: "वजह",
     needsReason: "कोई वजह चुनें या लिखें।",
     asWritten: "आप जैसा लिखेंगे, ड्राइवर वैसा ही पढ़ेंगे।",
     preview: "ड्राइवर अपनी भाषा में पढ़ेंगे: “%{reason}”",
@@ -208,7 +206,7 @@ export const verification = {
       portrait_unclear: "चेहरा धुंधला",
       plate_unclear: "प्लेट धुंधली",
       details_differ: "जानकारी अलग",
-      paper_expired: "कागज़ खत्म",
+      paper_expired: "तारीख निकल गई",
       paper_needed: "कागज़ कम",
       private_vehicle: "निजी गाड़ी",
       own_words: "दूसरी वजह"
@@ -217,7 +215,7 @@ export const verification = {
   suspend: {
     label: "रोक लगाएँ",
     title: "%{name} पर रोक लगाएँ?",
-    message: "ड्राइवर तुरंत ऑफ़लाइन हो जाएँगे, शुरू न हुई सवारियाँ उनसे हट जाएँगी, और वे आपकी लिखी वजह पढ़ेंगे।"
+    message: "ड्राइवर की ड्यूटी तुरंत बंद हो जाएगी, शुरू न हुई सवारियाँ उनसे हट जाएँगी, और वे आपकी लिखी वजह पढ़ेंगे।"
   },
   reinstate: {
     label: "रोक हटाएँ",
@@ -231,14 +229,12 @@ export const verification = {
     reinstate: "%{name} से रोक हट गई।"
   },
   history: {
-    title: "अब तक क्या हुआ",
-    by: "%{operator} ने",
     submitted: "अर्ज़ी %{version} आई",
     approved: "अर्ज़ी %{version} मंज़ूर हुई",
     rejected: "अर्ज़ी %{version} नामंज़ूर हुई",
     suspended: "रोक लगी",
     reinstated: "रोक हटी",
-    expired: "एक कागज़ खत्म हुआ",
+    expired: "एक कागज़ की तारीख निकली",
     items: { submitted: "बदला है: %{items}", rejected: "ठीक करना है: %{items}", expired: "कागज़: %{items}" }
   },
   notices: {
@@ -246,8 +242,8 @@ export const verification = {
     papers_rejected: "आपके कागज़ों में सुधार चाहिए। होम पर देखें कि क्या ठीक करना है।",
     driver_suspended: "आपका खाता रोक दिया गया है। वजह होम पर देखें।",
     driver_reinstated: "आपके खाते से रोक हटा दी गई है।",
-    paper_expiring: "आपका एक कागज़ जल्द खत्म हो रहा है। होम से नया कागज़ भेजें।",
-    paper_expired: "आपका एक कागज़ खत्म हो गया है। सवारी पाने के लिए नया कागज़ भेजें।"
+    paper_expiring: "आपके एक कागज़ की तारीख निकलने वाली है। होम से नया कागज़ भेजें।",
+    paper_expired: "आपके एक कागज़ की तारीख निकल गई है। सवारी पाने के लिए नया कागज़ भेजें।"
   },
   errors: {
     camera_denied: "इस फ़ोटो के लिए कैमरा चाहिए। सेटिंग खोलें, “अनुमतियाँ” दबाएँ और कैमरा चालू करें।",
@@ -259,6 +255,6 @@ export const verification = {
     vehicle_in_use: "यह गाड़ी किसी दूसरे खाते में दर्ज है। नंबर जाँच लें या ऑपरेटर से बात करें।",
     application_changed: "ये कागज़ बदल गए हैं या दूसरे ऑपरेटर फ़ैसला कर चुके हैं। इन्हें फिर से देखें।",
     wrong_driver_status: "इस ड्राइवर की स्थिति बदल गई है। फिर से देखें।",
-    documents_expired: "आपका एक कागज़ खत्म हो गया है। ऑनलाइन होने के लिए नया कागज़ भेजें।"
+    documents_expired: "आपके एक कागज़ की तारीख निकल गई है। ऑनलाइन होने के लिए नया कागज़ भेजें।"
   }
 };

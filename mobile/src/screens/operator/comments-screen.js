@@ -26,7 +26,7 @@ export function CommentsScreen() {
           >
             <Text>{comment}</Text>
             <Text size="small" tone="muted">
-              {`${riderName ?? t("operator.roles.rider")} · ${dayAndTime(createdAt)}`}
+              {`${riderName ?? t("common.roles.rider")} · ${dayAndTime(createdAt)}`}
             </Text>
           </Tile>
         )}

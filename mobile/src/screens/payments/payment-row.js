@@ -9,7 +9,7 @@ import { rupees, shortPlace } from "@/locales/format";
 export const paymentTitle = (t, { kind, pickupText, dropText }) =>
   kind === "fee"
     ? t("payments.line.cancelFee")
-    : t("payments.route", { pickup: shortPlace({ text: pickupText }), drop: shortPlace({ text: dropText }) });
+    : t("common.route", { pickup: shortPlace({ text: pickupText }), drop: shortPlace({ text: dropText }) });
 
 /** A fare or a fee in a list: what it was for, its sum, and how it stands, as `{ label, tone }`. */
 export function PaymentRow({ payment, amount, standing, ...tile }) {

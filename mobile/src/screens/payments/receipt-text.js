@@ -23,7 +23,7 @@ export function receiptText(t, booking, bill) {
   const sums = bill.lines.map(({ kind, amount }) => [t(`payments.line.${kind}`), rupees(amount)]);
   return [
     t("payments.receipt.heading", { app: t("common.appName") }),
-    pickup.text && t("payments.route", { pickup: pickup.text, drop: drop.text }),
+    pickup.text && t("common.route", { pickup: pickup.text, drop: drop.text }),
     rows([...sums, [t("payments.receipt.total"), rupees(bill.due)]]),
     rows(receiptFacts(t, booking))
   ]

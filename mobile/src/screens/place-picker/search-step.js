@@ -1,19 +1,17 @@
 import History from "lucide-react-native/icons/history";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import MapPinned from "lucide-react-native/icons/map-pinned";
-import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { roadKm } from "@rules/distance.mjs";
-import { TEXT_LIMITS } from "@rules/text-limits.mjs";
 import { Button, IconButton } from "@/components/button";
-import { Field } from "@/components/field";
 import { Column, Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { KIND_LOOKS } from "@/components/place-kind-looks";
 import { Placeholder } from "@/components/placeholder";
 import { savedPlaceIcon, savedPlaceName } from "@/components/saved-place-looks";
 import { Screen } from "@/components/screen";
+import { SearchField } from "@/components/search-field";
 import { Heading } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { palette, space } from "@/design/tokens";
@@ -29,18 +27,11 @@ export function SearchStep({ title, typed, onType, centre, showDistances, onPick
   const search = usePlaceSearch(typed, centre);
   return (
     <Screen title={title} back={onBack ?? true}>
-      <Field
+      <SearchField
         autoFocus
-        hideLabel
-        icon={Search}
         label={t("rider.place.search")}
-        placeholder={t("rider.place.search")}
         value={typed}
         onChangeText={onType}
-        maxLength={TEXT_LIMITS.search}
-        autoCorrect={false}
-        autoComplete="off"
-        enterKeyHint="search"
         right={search.isLoading && <ActivityIndicator color={palette.accent} aria-label={t("common.loading")} />}
       />
       {typed.trim() ? (

@@ -41,7 +41,7 @@ export function ProfileScreen() {
   if (!user) return null;
   const languages = Object.entries(t("common.languages")).map(([value, label]) => ({ value, label }));
   return (
-    <Screen brand title={t("common.tabs.profile")} subtitle={t(`signIn.roles.${user.role}`)}>
+    <Screen brand title={t("common.tabs.profile")} subtitle={t(`common.roles.${user.role}`)}>
       <NameCard user={user} />
       <Choice label={t("profile.language")} options={languages} value={language} onChange={changeLanguage} />
       {LINKS[user.role].map(({ name, icon, href }) => (
@@ -68,7 +68,7 @@ function NameCard({ user }) {
       icon={User}
       tone="violet"
       title={user.name ?? t("profile.noName")}
-      subtitle={`+91 ${formatPhone(user.phone)}`}
+      subtitle={formatPhone(user.phone)}
       right={<IconButton icon={Pencil} label={t("profile.changeName")} onPress={() => setEditing(true)} />}
     >
       {editing && (

@@ -102,7 +102,7 @@ function PlaceMenu({ place, onStep, onRemove, onClose }) {
             <Button kind="secondary" icon={Pencil} label={t("profile.places.rename")} onPress={() => onStep("name")} />
           )}
           <Button kind="danger" icon={Trash2} label={t("profile.places.remove")} onPress={onRemove} />
-          <Button kind="quiet" label={t("common.close")} onPress={onClose} />
+          <Button kind="secondary" label={t("common.close")} onPress={onClose} />
         </>
       }
     />

@@ -43,7 +43,7 @@ export function SosButton({ booking }) {
                 label={t("profile.sos.onlyShare")}
                 onPress={() => setStep("sharing")}
               />
-              <Button kind="quiet" label={t("common.goBack")} onPress={close} />
+              <Button kind="secondary" label={t("common.goBack")} onPress={close} />
             </>
           }
         />

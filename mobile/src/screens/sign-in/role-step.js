@@ -34,7 +34,7 @@ export function RoleStep() {
           key={role}
           icon={ROLE_ICONS[role]}
           tone={role === "rider" ? "accent" : "violet"}
-          title={t(`signIn.roles.${role}`)}
+          title={t(`common.roles.${role}`)}
           subtitle={t(`signIn.roleHints.${role}`)}
           right={<Icon icon={ChevronRight} />}
           onPress={() => choosing.run(role)}

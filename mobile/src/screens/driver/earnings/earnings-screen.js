@@ -3,13 +3,14 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { useCallback, useState } from "react";
 
 import { DAY, indiaDate, indiaInstant } from "@rules/india-time.mjs";
-import { AmountLine } from "@/components/amount-line";
+import { Caption } from "@/components/caption";
 import { Card } from "@/components/card";
 import { Divider } from "@/components/layout";
 import { List } from "@/components/list";
 import { Notice } from "@/components/notice";
 import { PeriodStepper } from "@/components/period-stepper";
 import { Screen } from "@/components/screen";
+import { Text } from "@/components/text";
 import { useText } from "@/locales";
 import { dayAndTime, dayName, rupees, weekdayAndDate } from "@/locales/format";
 import { MONEY_TONES, MoneySplit } from "@/screens/payments/money-split";
@@ -39,10 +40,10 @@ export function EarningsScreen() {
       />
       {week.data && (
         <Card>
-          <AmountLine
-            total
-            label={`${day ? dayName(day) : t("payments.earnings.week")} · ${t("payments.trips", { count: sums.trips })}`}
-            amount={sums.total}
+          <Caption
+            title={day ? dayName(day) : t("payments.earnings.week")}
+            subtitle={t("payments.trips", { count: sums.trips })}
+            right={<Text size="display">{rupees(sums.total)}</Text>}
           />
           <WeekChart days={days} chosen={day} onChoose={(chosen) => setPeriod({ weeksBack, day: chosen })} />
           <Divider />

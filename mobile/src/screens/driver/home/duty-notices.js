@@ -18,7 +18,7 @@ export function DutyNotices({ strikes, locationLost, error }) {
       {needsLocation && (
         <Notice tone="caution" icon={MapPinOff} title={t("driver.locationTitle")} message={t("driver.locationHint")}>
           {Platform.OS !== "web" && (
-            <Button kind="secondary" label={t("driver.openSettings")} onPress={openAppSettings} />
+            <Button kind="secondary" label={t("common.openSettings")} onPress={openAppSettings} />
           )}
         </Notice>
       )}

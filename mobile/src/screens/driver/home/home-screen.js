@@ -40,12 +40,12 @@ export function DriverHomeScreen() {
   return (
     <Screen
       brand={width >= ROOM_FOR_BRAND}
-      title={(profile?.name || user?.name)?.split(" ")[0] || t("driver.home")}
+      title={(profile?.name || user?.name)?.split(" ")[0] || t("common.roles.driver")}
       subtitle={profile?.vehicle && formatRegNo(profile.vehicle.regNo)}
       right={<OnlineSwitch online={online} disabled={!canWork && !online} busy={switching.busy} onPress={toggle} />}
     >
-      {canWork && <TodayFigures rating={profile.ratingAvg} />}
       {offer && <OfferCard key={offer.id} offer={offer} />}
+      {canWork && <TodayFigures rating={profile.ratingAvg} />}
       {!standing && <Awaiting query={{ error, refetch }} />}
       <DutyNotices strikes={profile?.strikes} locationLost={locationLost} error={switching.error} />
       <VerificationCard />

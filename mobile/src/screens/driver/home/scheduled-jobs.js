@@ -31,7 +31,7 @@ export function ScheduledJobs({ online }) {
             icon={CalendarClock}
             tone="violet"
             title={clockTime(job.scheduledAt)}
-            subtitle={t("driver.route", { pickup: shortPlace(job.pickup), drop: shortPlace(job.drop) })}
+            subtitle={t("common.route", { pickup: shortPlace(job.pickup), drop: shortPlace(job.drop) })}
             right={<Text bold>{rupees(job.fareEstimate)}</Text>}
             onPress={() => router.push(`/driver/trip/${job.id}`)}
           />

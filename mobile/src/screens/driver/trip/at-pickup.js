@@ -1,15 +1,13 @@
 import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { hasPassed } from "@rules/cancellation.mjs";
 import { toLatinDigits } from "@rules/digits.mjs";
 import { Button } from "@/components/button";
+import { CodeField } from "@/components/code-field";
 import { confirm } from "@/components/confirm";
-import { Field } from "@/components/field";
 import { Notice } from "@/components/notice";
 import { Text } from "@/components/text";
-import { fontFamily, typeScale } from "@/design/tokens";
 import { errorText, useText } from "@/locales";
 import { clockTime } from "@/locales/format";
 import { TripCharges } from "@/screens/payments/trip-charges";
@@ -62,14 +60,13 @@ export function AtPickup({ booking, onChecking }) {
       }
     >
       {isCorrecting && <Notice tone="caution" title={t("driver.wrongCodeTitle")} message={t("driver.wrongCodeHint")} />}
-      <Field
+      <CodeField
+        length={CODE_LENGTH}
         label={t("driver.startCode")}
         value={code}
         onChangeText={type}
         onSubmitEditing={start}
-        keyboardType="number-pad"
         autoComplete="off"
-        style={styles.code}
         hint={t(offline ? "driver.codeOffline" : "driver.codeHint")}
         error={isShort ? t("driver.codeShort") : starting.error && errorText(starting.error)}
       />
@@ -113,13 +110,3 @@ function ReportButton({ held }) {
   });
   return <Button kind="quiet" label={t("driver.report")} onPress={reporting.run} />;
 }
-
-const styles = StyleSheet.create({
-  code: {
-    minHeight: 64,
-    textAlign: "center",
-    letterSpacing: 12,
-    fontFamily: fontFamily.bold,
-    fontSize: typeScale.display.fontSize
-  }
-});

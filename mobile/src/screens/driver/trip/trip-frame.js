@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import Navigation from "lucide-react-native/icons/navigation";
-import Phone from "lucide-react-native/icons/phone";
 import User from "lucide-react-native/icons/user";
 
-import { Button, IconButton } from "@/components/button";
+import { Button } from "@/components/button";
+import { CallButton } from "@/components/call-button";
 import { Caption } from "@/components/caption";
 import { Card } from "@/components/card";
 import { TripMap } from "@/components/map/trip-map";
@@ -14,7 +14,7 @@ import { Text } from "@/components/text";
 import { TripEnds } from "@/components/trip-ends";
 import { useText } from "@/locales";
 import { distance, rupees } from "@/locales/format";
-import { dial, navigateTo } from "@/services/links";
+import { navigateTo } from "@/services/links";
 import { useDuty } from "@/state/driver-duty";
 import { showMessage } from "@/state/notify";
 
@@ -51,18 +51,18 @@ export function NavigateButton({ to }) {
 /** The rider's number goes to the dialler and is never printed. */
 export function RiderCard({ booking: { rider, passengers, paymentMethod, pickup, drop, distanceKm, note } }) {
   const t = useText();
-  const call = async () => (await dial(rider.phone)) || showMessage(t("driver.noDialler"));
+  const name = rider?.name || t("common.roles.rider");
   return (
     <Card>
       <Caption
         icon={User}
         tone="violet"
-        title={rider?.name || t("driver.rider")}
+        title={name}
         subtitle={`${t("driver.passengers", { count: passengers })} · ${t(`common.method.${paymentMethod}`)}`}
-        right={Boolean(rider?.phone) && <IconButton icon={Phone} tone="good" label={t("common.call")} onPress={call} />}
+        right={Boolean(rider?.phone) && <CallButton name={name} phone={rider.phone} />}
       />
       <TripEnds pickup={pickup} drop={drop} dropNote={t("driver.tripLength", { distance: distance(distanceKm) })} />
-      {Boolean(note) && <Text tone="secondary">{t("driver.note", { note })}</Text>}
+      {Boolean(note) && <Text tone="secondary">{t("common.note", { note })}</Text>}
     </Card>
   );
 }

@@ -1,12 +1,11 @@
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { Redirect } from "expo-router";
 import CircleX from "lucide-react-native/icons/circle-x";
 import { useState } from "react";
 
 import { Awaiting, Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useText } from "@/locales";
-import { useBookingTag } from "@/services/crash-reports";
-import { useBooking } from "@/state/bookings";
+import { useRouteBooking } from "@/screens/use-route-booking";
 import { AtPickup } from "./at-pickup";
 import { OnTheWay } from "./on-the-way";
 import { ToPickup } from "./to-pickup";
@@ -14,10 +13,9 @@ import { goHome } from "./trip-frame";
 
 export function DriverTripScreen() {
   const t = useText();
-  const { booking, error, refetch } = useBooking(useLocalSearchParams().id);
+  const { booking, error, refetch } = useRouteBooking();
   // The screen stays at the code until the server has had its chance to check it.
   const [checkingCode, setCheckingCode] = useState(false);
-  useBookingTag(booking?.id);
 
   if (!booking) {
     return (

@@ -1,11 +1,8 @@
 import { router } from "expo-router";
-import Phone from "lucide-react-native/icons/phone";
 import Wallet from "lucide-react-native/icons/wallet";
 import { StyleSheet } from "react-native";
-import { formatPhone } from "@rules/phone.mjs";
 import { AmountLine } from "@/components/amount-line";
-import { Button, IconButton } from "@/components/button";
-import { Caption } from "@/components/caption";
+import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Divider, Row } from "@/components/layout";
 import { TripMap } from "@/components/map/trip-map";
@@ -16,12 +13,12 @@ import { Tile } from "@/components/tile";
 import { TripEnds } from "@/components/trip-ends";
 import { space } from "@/design/tokens";
 import { useText } from "@/locales";
-import { distance, numberPlate, rupees, timeAgo } from "@/locales/format";
+import { distance, rupees, timeAgo } from "@/locales/format";
 import { useBookingTag } from "@/services/crash-reports";
-import { dial } from "@/services/links";
 import { coordinates } from "@/screens/safety/trip-message";
 import { useBookingHistory, useOperatorBooking } from "@/state/operator-bookings";
 import { useServerNow } from "@/state/use-server-now";
+import { Person } from "../person";
 import { BookingActions, ReviewButton } from "./booking-actions";
 import { BookingHistory } from "./booking-history";
 import { carAndParty, pickupTime, Standing } from "./booking-row";
@@ -89,7 +86,7 @@ function TripCard({ booking }) {
       <AmountLine label={terms.join(" · ")} amount={booking.fareFinal ?? booking.fareEstimate} />
       {Boolean(booking.note) && (
         <Text size="small" tone="secondary">
-          {t("operator.booking.note", { note: booking.note })}
+          {t("common.note", { note: booking.note })}
         </Text>
       )}
     </Card>
@@ -97,27 +94,13 @@ function TripCard({ booking }) {
 }
 
 function People({ booking: { rider, passengerName, passengerPhone, driver } }) {
-  const t = useText();
-  const people = [
-    { ...rider, role: "rider" },
-    (passengerName || passengerPhone) && { name: passengerName, phone: passengerPhone, role: "passenger" },
-    driver && { ...driver, role: "driver" }
-  ].filter(Boolean);
   return (
     <Card>
-      {people.map(({ role, name, phone, regNo }) => {
-        const roleName = t(`operator.roles.${role}`);
-        const details = [name && roleName, phone && formatPhone(phone)].filter(Boolean).join(" · ");
-        const label = t("operator.booking.call", { name: name ?? roleName });
-        return (
-          <Caption
-            key={role}
-            title={name ?? roleName}
-            subtitle={regNo ? `${details}\n${numberPlate(regNo)}` : details}
-            right={phone && <IconButton icon={Phone} tone="accent" label={label} onPress={() => dial(phone)} />}
-          />
-        );
-      })}
+      <Person {...rider} role="rider" />
+      {Boolean(passengerName || passengerPhone) && (
+        <Person role="passenger" name={passengerName} phone={passengerPhone} />
+      )}
+      {driver && <Person {...driver} role="driver" />}
     </Card>
   );
 }

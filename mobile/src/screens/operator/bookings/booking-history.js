@@ -1,11 +1,10 @@
-import { Card } from "@/components/card";
 import { Column } from "@/components/layout";
 import { ZoomablePhoto } from "@/components/photo";
 import { Awaiting } from "@/components/placeholder";
-import { Heading, Text } from "@/components/text";
 import { space } from "@/design/tokens";
 import { translate, useText } from "@/locales";
-import { clockTime, dayAndTime, rupees } from "@/locales/format";
+import { clockTime, rupees } from "@/locales/format";
+import { HistoryCard, HistoryEntry, Remark } from "../history";
 import { readWorkReport } from "./work-report";
 
 const PROOF_SIZE = { width: 96, height: 72 };
@@ -18,31 +17,20 @@ function titleOf(kind, cancelCause) {
 export function BookingHistory({ history, cancelCause }) {
   const t = useText();
   return (
-    <Card>
-      <Heading>{t("operator.booking.history")}</Heading>
+    <HistoryCard>
       {!history.data && <Awaiting query={history} />}
       {history.data?.items.map(({ id, kind, actorName, actorRole, reason, createdAt }) => (
-        <Column key={id} gap={0}>
-          <Text bold size="small" tone={kind === "sos" ? "danger" : "primary"}>
-            {titleOf(kind, cancelCause)}
-          </Text>
-          <Text size="small" tone="muted">
-            {[dayAndTime(createdAt), actorRole && t(`operator.roles.${actorRole}`), actorName]
-              .filter(Boolean)
-              .join(" · ")}
-          </Text>
+        <HistoryEntry
+          key={id}
+          title={titleOf(kind, cancelCause)}
+          tone={kind === "sos" ? "danger" : "primary"}
+          at={createdAt}
+          details={[actorRole && t(`common.roles.${actorRole}`), actorName]}
+        >
           {Boolean(reason) && (kind === "reported" ? <WorkReport text={reason} /> : <Remark>{reason}</Remark>)}
-        </Column>
+        </HistoryEntry>
       ))}
-    </Card>
-  );
-}
-
-function Remark({ children }) {
-  return (
-    <Text size="small" tone="secondary">
-      {children}
-    </Text>
+    </HistoryCard>
   );
 }
 

@@ -1,20 +1,18 @@
 import Phone from "lucide-react-native/icons/phone";
-import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { TEXT_LIMITS } from "@rules/text-limits.mjs";
 import { Button } from "@/components/button";
-import { Field } from "@/components/field";
+import { call } from "@/components/call-button";
 import { Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { Pill } from "@/components/pill";
 import { Awaiting } from "@/components/placeholder";
+import { SearchField } from "@/components/search-field";
 import { Heading, Text } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { space } from "@/design/tokens";
 import { translate, useText } from "@/locales";
 import { distance, numberPlate, timeAgo } from "@/locales/format";
-import { dial } from "@/services/links";
 import { useCandidates } from "@/state/operator-bookings";
 
 const SHOWN_AT_FIRST = 5;
@@ -32,16 +30,7 @@ export function DriverChoices({ bookingId, busy, onChoose }) {
   return (
     <>
       <Heading>{t("operator.drivers.title")}</Heading>
-      <Field
-        hideLabel
-        icon={Search}
-        label={t("operator.drivers.search")}
-        placeholder={t("operator.drivers.search")}
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={TEXT_LIMITS.search}
-        autoCorrect={false}
-      />
+      <SearchField label={t("operator.drivers.search")} value={typed} onChangeText={setTyped} />
       {!drivers && <Awaiting query={query} />}
       {drivers?.every(({ problem }) => problem) && (
         <Notice tone="caution" message={typed.trim() ? t("operator.drivers.noMatch") : t("operator.drivers.none")} />
@@ -92,8 +81,8 @@ function Suitable({ driver, busy, onChoose }) {
           kind="secondary"
           icon={Phone}
           label={t("common.call")}
-          aria-label={t("operator.booking.call", { name })}
-          onPress={() => dial(driver.phone)}
+          aria-label={t("common.callPerson", { name })}
+          onPress={() => call(driver.phone)}
         />
         <Button
           label={t("operator.actions.assign.confirm")}

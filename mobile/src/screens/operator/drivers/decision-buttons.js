@@ -93,7 +93,7 @@ export function SuspensionButton({ driver }) {
       title: t(`verification.${kind}.title`, { name: driver.name }),
       message: t(`verification.${kind}.message`),
       confirmLabel: label,
-      ...(!isSuspended && { danger: true, reasonLabel: t("verification.reject.reason") })
+      ...(!isSuspended && { danger: true, reasonLabel: t("common.reason") })
     });
     if (answer) await decide(kind, isSuspended ? {} : { reason: answer });
   }

@@ -5,14 +5,13 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { MINUTE } from "@rules/india-time.mjs";
-import { TEXT_LIMITS } from "@rules/text-limits.mjs";
-import { Field } from "@/components/field";
 import { List } from "@/components/list";
 import { Chips } from "@/components/pill";
 import { Placeholder } from "@/components/placeholder";
 import { Screen, useIsWide } from "@/components/screen";
+import { SearchField } from "@/components/search-field";
 import { Tile } from "@/components/tile";
-import { palette, space } from "@/design/tokens";
+import { space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { fieldText } from "@/screens/papers/paper-texts";
 import { useDriverList, useWaitingDriverCount } from "@/state/driver-queue";
@@ -52,16 +51,7 @@ export function DriversScreen() {
         openId ? <ReviewPane key={openId} id={openId} /> : <Placeholder {...placeholder(ShieldCheck, "choose")} />
       }
     >
-      <Field
-        hideLabel
-        icon={Search}
-        label={t("verification.queue.search")}
-        placeholder={t("verification.queue.search")}
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={TEXT_LIMITS.search}
-        autoCorrect={false}
-      />
+      <SearchField label={t("verification.queue.search")} value={typed} onChangeText={setTyped} />
       {!q && (
         <Chips
           label={t("verification.queue.filter")}
@@ -84,7 +74,8 @@ export function DriversScreen() {
             title={driver.name}
             subtitle={`${fieldText(driver, "vehicle.vehicleClass")} · ${fieldText(driver, "vehicle.regNo")}`}
             onPress={() => open(driver.userId)}
-            style={[styles.row, isWide && driver.userId === openId && styles.open]}
+            selected={isWide ? driver.userId === openId : undefined}
+            style={styles.row}
           >
             <StatusLine driver={driver} now={now} />
           </Tile>
@@ -95,6 +86,5 @@ export function DriversScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.block },
-  open: { borderColor: palette.accent }
+  row: { paddingVertical: space.block }
 });

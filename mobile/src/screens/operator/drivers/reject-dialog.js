@@ -55,18 +55,23 @@ export function RejectDialog({ busy, error, onReject, onClose }) {
       {chosen ? (
         <Tile
           title={shortName(chosen)}
-          subtitle={chosen !== OWN_WORDS && t("verification.reject.preview", { reason: reasonText(chosen) })}
           right={
             <Text bold size="small" tone="accent">
               {t("verification.reject.change")}
             </Text>
           }
           onPress={() => choose(null)}
-        />
+        >
+          {chosen !== OWN_WORDS && (
+            <Text size="small" tone="secondary">
+              {t("verification.reject.preview", { reason: reasonText(chosen) })}
+            </Text>
+          )}
+        </Tile>
       ) : (
         <Chips
           wrap
-          label={t("verification.reject.reason")}
+          label={t("common.reason")}
           onChange={choose}
           options={[...Object.keys(COMMON_REASONS), OWN_WORDS].map((value) => ({ value, label: shortName(value) }))}
         />
@@ -75,7 +80,7 @@ export function RejectDialog({ busy, error, onReject, onClose }) {
         <Field
           multiline
           autoFocus
-          label={t("verification.reject.reason")}
+          label={t("common.reason")}
           hint={t("verification.reject.asWritten")}
           value={words}
           onChangeText={setWords}

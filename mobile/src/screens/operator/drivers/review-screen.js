@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
-import Phone from "lucide-react-native/icons/phone";
 import { changedItems, concernsOf, PAPER_ITEMS } from "@rules/driver-papers.mjs";
 import { MINUTE } from "@rules/india-time.mjs";
 import { formatPhone } from "@rules/phone.mjs";
-import { IconButton } from "@/components/button";
+import { CallButton } from "@/components/call-button";
 import { Card } from "@/components/card";
 import { Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
@@ -12,7 +11,6 @@ import { goBack, Screen } from "@/components/screen";
 import { Text } from "@/components/text";
 import { useText } from "@/locales";
 import { isGiven, itemNames, reasonText, SECTIONS } from "@/screens/papers/paper-texts";
-import { dial } from "@/services/links";
 import { latestPapers } from "@/state/application-form";
 import { useDriverUnderReview } from "@/state/driver-queue";
 import { useServerNow } from "@/state/use-server-now";
@@ -70,7 +68,7 @@ function Review({ driver, now, concerns, isWaiting }) {
         left={<Portrait driver={papers} />}
         title={papers.name}
         subtitle={formatPhone(driver.phone)}
-        right={<IconButton icon={Phone} label={t("common.call")} onPress={() => dial(driver.phone)} />}
+        right={<CallButton name={papers.name} phone={driver.phone} />}
       >
         <StatusLine driver={driver} now={now} />
         {(tripCount > 0 || strikes > 0) && (

@@ -31,12 +31,8 @@ export function ReviewSection({ section, papers, earlier = papers, concerns }) {
   const hasChanged =
     photo !== earlierPhoto || section.fields.some((field) => fieldText(papers, field) !== fieldText(earlier, field));
   return (
-    <Card
-      icon={section.icon}
-      title={t(`verification.section.${section.name}`)}
-      highlight={hasChanged && "violet"}
-      right={hasChanged && <Pill tone="violet" icon={Pencil} label={t("verification.review.changed")} />}
-    >
+    <Card icon={section.icon} title={t(`verification.section.${section.name}`)} highlight={hasChanged && "violet"}>
+      {hasChanged && <Pill tone="violet" icon={Pencil} label={t("verification.review.changed")} />}
       <View style={[styles.body, isWide && styles.beside]}>
         {Boolean(photo) && <ZoomablePhoto url={photo} label={label} style={isWide ? styles.widePhoto : styles.photo} />}
         <Column grow={isWide} gap={space.close}>

@@ -80,7 +80,7 @@ export function AdjustDialog({ payment, name, onClose }) {
       )}
       <Field
         multiline
-        label={t("payments.adjust.reason")}
+        label={t("common.reason")}
         maxLength={TEXT_LIMITS.note}
         value={reason}
         onChangeText={setReason}

@@ -2,7 +2,6 @@ import { indiaClock } from "@rules/india-time.mjs";
 import { Column } from "@/components/layout";
 import { PeriodStepper } from "@/components/period-stepper";
 import { Chips } from "@/components/pill";
-import { useIsWide } from "@/components/screen";
 import { useText } from "@/locales";
 import { dayName } from "@/locales/format";
 import { serverNow } from "@/services/clock";
@@ -42,11 +41,8 @@ function periodName(t, choice) {
 
 export function BookFilters({ choice, onChange }) {
   const t = useText();
-  // A mouse cannot swipe a strip sideways.
-  const isWide = useIsWide();
   const chips = (name, values, scope, reset) => (
     <Chips
-      wrap={isWide}
       label={t(`payments.books.filter.${name}`)}
       options={values.map((value) => ({ value, label: t(`payments.${scope}.${value}`) }))}
       value={choice[name]}

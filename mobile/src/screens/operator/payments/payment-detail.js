@@ -1,28 +1,25 @@
 import { router, useLocalSearchParams } from "expo-router";
-import Phone from "lucide-react-native/icons/phone";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { AmountLine } from "@/components/amount-line";
-import { Button, IconButton } from "@/components/button";
-import { Caption } from "@/components/caption";
+import { Button } from "@/components/button";
 import { Card } from "@/components/card";
-import { Column, Divider, Row } from "@/components/layout";
+import { Divider, Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { Pill } from "@/components/pill";
 import { Awaiting } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
-import { Heading, Text } from "@/components/text";
-import { space } from "@/design/tokens";
 import { useText } from "@/locales";
-import { dayAndTime, numberPlate, rupees } from "@/locales/format";
+import { dayAndTime, rupees } from "@/locales/format";
 import { BillLines } from "@/screens/payments/bill-lines";
 import { paymentTitle } from "@/screens/payments/payment-row";
 import { TollList } from "@/screens/payments/toll-list";
-import { dial } from "@/services/links";
 import { billOf } from "@/state/bill.mjs";
 import { useBookEntry } from "@/state/operator-payments";
 import { useRead } from "@/state/reads";
+import { HistoryCard, HistoryEntry, Remark } from "../history";
+import { Person } from "../person";
 import { AdjustDialog, ADJUSTMENTS } from "./adjust-dialog";
 import { standingOf } from "./standing";
 
@@ -53,12 +50,8 @@ export function PaymentDetail({ id }) {
         {payment.refunded > 0 && <AmountLine label={t("payments.books.refunded")} amount={payment.refunded} />}
         {booking && <TollList booking={booking} />}
         <Divider />
-        <Person role={t("payments.books.rider")} name={riderName} phone={riderPhone} />
-        <Person
-          role={regNo ? numberPlate(regNo) : t("payments.receipt.driver")}
-          name={driverName}
-          phone={driverPhone}
-        />
+        <Person role="rider" name={riderName} phone={riderPhone} />
+        <Person role="driver" name={driverName} phone={driverPhone} regNo={regNo} />
       </Card>
       <WhereTheMoneyIs payment={payment} />
       <Row wrap>
@@ -85,30 +78,10 @@ export function PaymentDetail({ id }) {
   );
 }
 
-function Person({ role, name, phone }) {
-  const t = useText();
-  return (
-    <Caption
-      title={name || role}
-      subtitle={[name && role, phone].filter(Boolean).join(" · ")}
-      right={
-        Boolean(phone) && (
-          <IconButton
-            icon={Phone}
-            tone="good"
-            label={t("payments.books.call", { name: name || role })}
-            onPress={() => dial(phone)}
-          />
-        )
-      }
-    />
-  );
-}
-
 function WhereTheMoneyIs({ payment }) {
   const t = useText();
   const { status, carriedById, owedToDriver, collectorName, driverName, toReturnByHand, refundUnderWay } = payment;
-  const owed = { collector: collectorName, driver: driverName ?? t("payments.receipt.driver") };
+  const owed = { collector: collectorName, driver: driverName ?? t("common.roles.driver") };
   const messages = [
     status === "pending" && carriedById && t("payments.books.carried"),
     owedToDriver && t(collectorName ? "payments.books.collectedBy" : "payments.books.collectedOnline", owed),
@@ -121,18 +94,19 @@ function WhereTheMoneyIs({ payment }) {
 function History({ records }) {
   const t = useText();
   return (
-    <Card>
-      <Heading>{t("payments.books.history")}</Heading>
+    <HistoryCard>
       {records.map(({ position, kind, amount, method, actorName, reason, createdAt }) => (
-        <Column key={position} gap={space.tight / 2}>
-          <AmountLine label={t(`payments.record.${kind}`)} amount={amount} />
-          <Text size="small" tone="muted">
-            {[dayAndTime(createdAt), method && t(`payments.method.${method}`), actorName].filter(Boolean).join(" · ")}
-          </Text>
-          {Boolean(reason) && <Text size="small">{reason}</Text>}
-        </Column>
+        <HistoryEntry
+          key={position}
+          title={t(`payments.record.${kind}`)}
+          amount={amount}
+          at={createdAt}
+          details={[method && t(`payments.method.${method}`), actorName]}
+        >
+          {Boolean(reason) && <Remark>{reason}</Remark>}
+        </HistoryEntry>
       ))}
-    </Card>
+    </HistoryCard>
   );
 }
 

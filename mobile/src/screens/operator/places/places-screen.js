@@ -2,14 +2,13 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
-import { TEXT_LIMITS } from "@rules/text-limits.mjs";
 import { Button } from "@/components/button";
-import { Field } from "@/components/field";
 import { useHardwareBack } from "@/components/hardware-back";
 import { List } from "@/components/list";
 import { KIND_LOOKS } from "@/components/place-kind-looks";
 import { Placeholder } from "@/components/placeholder";
 import { Screen, useIsWide } from "@/components/screen";
+import { SearchField } from "@/components/search-field";
 import { Heading } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { useText } from "@/locales";
@@ -61,14 +60,7 @@ export function PlacesScreen() {
       detail={detail}
       footer={<Button icon={Plus} label={t("places.add")} onPress={() => draft.open({})} />}
     >
-      <Field
-        icon={Search}
-        label={t("places.search")}
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={TEXT_LIMITS.search}
-        autoCorrect={false}
-      />
+      <SearchField label={t("places.search")} value={typed} onChangeText={setTyped} />
       <List
         query={places}
         header={!q && places.items.length > 0 && <Heading>{t("places.ownHeading")}</Heading>}

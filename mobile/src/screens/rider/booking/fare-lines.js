@@ -22,7 +22,7 @@ export function FareLines({ option, rule, distanceKm, previousDues }) {
       <Divider />
       <AmountLine total label={t("rider.fare.estimate")} amount={option.fareEstimate} />
       {previousDues > 0 && (
-        <AmountLine label={t("rider.fare.previousDues")} value={`+ ${rupees(previousDues)}`} tone="caution" />
+        <AmountLine label={t("payments.line.previousDues")} value={`+ ${rupees(previousDues)}`} tone="caution" />
       )}
     </Card>
   );

@@ -47,7 +47,7 @@ export function SetupScreen() {
   return (
     <Screen
       back
-      scroll={false}
+      scroll={!served}
       title={t("rider.setup.title")}
       subtitle={served && t("rider.setup.drive", { time: duration(drivingMinutes(distanceKm) * MINUTE) })}
       right={distanceKm !== undefined && <Pill label={distance(distanceKm)} tone={served ? "accent" : "danger"} />}

@@ -33,7 +33,7 @@ export function TimeDialog({ initial, vehicleClass, fareAt, busy, problem, onCho
             disabled={Boolean(timeProblem)}
             onPress={() => onChoose(time)}
           />
-          <Button kind="quiet" label={t("common.goBack")} onPress={onClose} />
+          <Button kind="secondary" label={t("common.goBack")} onPress={onClose} />
         </>
       }
     >

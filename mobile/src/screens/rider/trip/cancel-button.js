@@ -4,11 +4,11 @@ import { useState } from "react";
 import { CANCEL_FEE, cancelFeeAt, hasPassed } from "@rules/cancellation.mjs";
 import { HOUR, instantOf } from "@rules/india-time.mjs";
 import { Button } from "@/components/button";
+import { call } from "@/components/call-button";
 import { Dialog } from "@/components/dialog";
 import { Notice } from "@/components/notice";
 import { useText } from "@/locales";
 import { dayAndTime, minutesAndSeconds, rupees } from "@/locales/format";
-import { dial } from "@/services/links";
 import { cancelBooking } from "@/state/bookings";
 import { useConnection } from "@/state/connection";
 import { useWrite } from "@/state/reads";
@@ -50,7 +50,7 @@ function CancelDialog({ booking, onCancelled, onClose }) {
       actions={
         <>
           {isOffline && phone && (
-            <Button kind="secondary" icon={Phone} label={t("rider.cancel.callDriver")} onPress={() => dial(phone)} />
+            <Button kind="secondary" icon={Phone} label={t("rider.cancel.callDriver")} onPress={() => call(phone)} />
           )}
           <Button
             kind="danger"

@@ -1,8 +1,8 @@
 import Phone from "lucide-react-native/icons/phone";
 import { Button } from "@/components/button";
+import { call } from "@/components/call-button";
 import { Row } from "@/components/layout";
 import { useText } from "@/locales";
-import { dial } from "@/services/links";
 import { CancelButton, canCancel } from "./cancel-button";
 
 export function CancelOrCall({ booking }) {
@@ -11,7 +11,7 @@ export function CancelOrCall({ booking }) {
   return (
     <Row even>
       {canCancel(booking) && <CancelButton booking={booking} />}
-      {Boolean(phone) && <Button icon={Phone} label={t("common.call")} onPress={() => dial(phone)} />}
+      {Boolean(phone) && <Button icon={Phone} label={t("common.call")} onPress={() => call(phone)} />}
     </Row>
   );
 }

@@ -17,7 +17,7 @@ export function DriverCard({ booking: { id, driver, vehicleClass } }) {
       gap={space.close}
       dense
       left={<Photo small url={driver.photoUrl} label={t("rider.live.photoOf")} icon={User} style={styles.portrait} />}
-      title={driver.name ?? t("rider.live.driver")}
+      title={driver.name ?? t("common.roles.driver")}
       subtitle={[t(`common.vehicle.${vehicleClass}`), rating].filter(Boolean).join(" · ")}
     >
       <Row wrap style={styles.lower}>

@@ -1,12 +1,11 @@
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import Route from "lucide-react-native/icons/route";
 import { useEffect, useRef } from "react";
 import { isActive } from "@rules/booking-states.mjs";
 import { Awaiting, Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useText } from "@/locales";
-import { useBookingTag } from "@/services/crash-reports";
-import { useBooking } from "@/state/bookings";
+import { useRouteBooking } from "@/screens/use-route-booking";
 import { useAtServerTime } from "@/state/use-server-now";
 import { leaveForHome, markShown } from "../navigation";
 import { Cancelled, Completed, NoDriver } from "./ended-trip";
@@ -31,9 +30,8 @@ const VIEWS = {
 
 /** One booking, from the tap on Book to its end. A replacement takes the place of the booking that it replaces. */
 export function TripScreen() {
-  const { booking, ...read } = useBooking(useLocalSearchParams().id);
+  const { booking, ...read } = useRouteBooking();
   const isLive = useAtServerTime((now) => Boolean(booking) && (!booking.scheduledAt || isActive(booking, now)));
-  useBookingTag(booking?.id);
   usePayWhenItEnds(booking);
   useEffect(() => {
     if (booking && isLive) markShown(booking);

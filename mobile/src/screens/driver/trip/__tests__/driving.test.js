@@ -47,7 +47,7 @@ test("a driver accepts an offer, calls, and starts the trip with no signal", asy
   expect(screen.getByRole("switch", { name: "Online" })).toBeChecked();
   await press("Accept");
 
-  await press("Call");
+  await press("Call Test Rider");
   expect(openURL).toHaveBeenCalledWith("tel:+919800000001");
   expect(screen.queryByText(/9800000001/)).toBeNull();
 

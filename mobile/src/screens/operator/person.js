@@ -1,0 +1,19 @@
+import { formatPhone } from "@rules/phone.mjs";
+import { CallButton } from "@/components/call-button";
+import { Caption } from "@/components/caption";
+import { useText } from "@/locales";
+import { numberPlate } from "@/locales/format";
+
+/** Someone on a trip, and a button that calls them. With no name, their role stands in for it. */
+export function Person({ role, name, phone, regNo }) {
+  const t = useText();
+  const roleName = t(`common.roles.${role}`);
+  const details = [name && roleName, phone && formatPhone(phone)].filter(Boolean).join(" · ");
+  return (
+    <Caption
+      title={name || roleName}
+      subtitle={[details, regNo && numberPlate(regNo)].filter(Boolean).join("\n")}
+      right={Boolean(phone) && <CallButton name={name || roleName} phone={phone} />}
+    />
+  );
+}
