@@ -53,7 +53,6 @@ export const bookingSchema = object(
     startLockedUntil: instant,
     searchEndsAt: instant,
     onlyCashDrivers: boolean,
-    assignedAt: instant,
     freeCancelUntil: instant,
     driverLateAt: instant,
     riderNoShowAt: instant,
