@@ -42,9 +42,9 @@ const dot = (colour) => `<span style="color:${colour}" aria-hidden="true">● </
 const fact = ([hindi, english], value, mark = "") =>
   value ? `<dt>${hindi} · <span lang="en">${english}</span></dt><dd>${mark}${escapeHtml(value)}</dd>` : "";
 
-const htmlOf = (heading, body) => `<!doctype html><html lang="hi"><meta charset="utf-8">
+const htmlOf = (heading, body, title = "गाँव टैक्सी · Gaon Taxi") => `<!doctype html><html lang="hi"><meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1"><link rel="icon" href="data:,">
-<title>गाँव टैक्सी · Gaon Taxi</title><style>${STYLE}</style><main><h1>${inBoth(heading)}</h1>${body}</main></html>`;
+<title>${escapeHtml(title)}</title><style>${STYLE}</style><main><h1>${inBoth(heading)}</h1>${body}</main></html>`;
 
 /** The pickup, the drop and the car to scale, north up. */
 function sketch(pickup, drop, car) {
@@ -91,11 +91,13 @@ export function tripPage(booking, now, paused) {
   ];
   const body = `<section><dl>${facts.join("")}</dl></section>${whereabouts(booking, now)}
 <a class="help" href="tel:112">${inBoth(["मदद के लिए 112 पर कॉल करें", "Call 112 for help"])}</a>`;
+  // A chat's preview of the link shows the title, so it names the car as the SMS does.
+  const title = booking.driver?.regNo && `${booking.driver.regNo} · गाँव टैक्सी · Gaon Taxi`;
   const isLive = !isFinished(booking);
   return {
     status: 200,
     headers: { ...HEADERS, ...(isLive && !paused && { refresh: REFRESH_SEC }) },
-    html: htmlOf(STATUSES[booking.status], isLive ? body + UPDATE_SWITCHES[paused ? "resume" : "stop"] : body)
+    html: htmlOf(STATUSES[booking.status], isLive ? body + UPDATE_SWITCHES[paused ? "resume" : "stop"] : body, title)
   };
 }
 

@@ -23,6 +23,7 @@ test("the page needs no sign-in or script, and follows the car in both languages
   assert.match(page.headers["content-type"], /^text\/html/);
   assert.equal(page.headers["referrer-policy"], "no-referrer");
   const expected = [
+    `<title>${trip.booking.driver.regNo}`,
     formatRegNo(trip.booking.driver.regNo),
     "Test Driver",
     "यात्रा चल रही है",
