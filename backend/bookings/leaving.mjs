@@ -11,6 +11,7 @@ import { lockDriver } from "../drivers/row-lock.mjs";
 import { requireReason } from "../http/refusals.mjs";
 import { cancelBooking, dropDriver, replaceAndSearch } from "./cancelling.mjs";
 import { refusals } from "./refusals.mjs";
+import { lockReplacement } from "./store.mjs";
 import { tellDriver } from "./telling.mjs";
 
 async function giveUpJob(ctx, booking, audit) {
@@ -23,14 +24,16 @@ async function giveUpJob(ctx, booking, audit) {
 }
 
 /** A cancellation that a user asks for: it may cost a rider the fee, and costs a driver a strike. */
-export function cancelAs(ctx, user, booking, reason) {
+export async function cancelAs(ctx, user, booking, reason) {
   const audit = { actorId: user.id, reason: reason?.trim() || null };
   if (user.role === "driver") return giveUpJob(ctx, booking, audit);
   if (user.role === "operator") {
     return cancelBooking(ctx, booking, { cause: "operator", ...audit, reason: requireReason(reason), stuck: true });
   }
-  const fee = cancelFeeAt(cancellationTimes(booking), ctx.now());
-  return cancelBooking(ctx, booking, { cause: "rider", fee, ...audit });
+  // A cancellation that waited for signal may name a booking whose driver has since been replaced.
+  const trip = await lockReplacement(ctx, booking);
+  const fee = cancelFeeAt(cancellationTimes(trip), ctx.now());
+  return cancelBooking(ctx, trip, { cause: "rider", fee, ...audit });
 }
 
 function requirePassed(ctx, time) {

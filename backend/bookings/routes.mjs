@@ -2,6 +2,7 @@ import { TEXT_LIMITS } from "../../rules/text-limits.mjs";
 import { place, vehicleClass } from "../fares/schemas.mjs";
 import { read, write } from "../http/routes.mjs";
 import {
+  boolean,
   coordinates,
   cursor,
   filledText,
@@ -43,6 +44,9 @@ const bookingRequest = object(
     retryOfId: id
   }
 );
+
+// A phone that polls has these already, and they are what could take a reply past 900 bytes.
+const LEFT_OUT_OF_BRIEF = { pickup: undefined, drop: undefined, note: undefined };
 
 function riderRoutes(app) {
   const roles = ["rider"];
@@ -125,9 +129,11 @@ export async function bookingRoutes(app) {
   });
 
   read(app, "/bookings/:id", {
-    summary: "One booking, as its rider, its driver or an operator sees it",
-    reply: bookingSchema,
-    answer: (ctx, { user, params }) => showBooking(ctx, user, params.id)
+    summary: "One booking, as its rider, its driver or an operator sees it; brief leaves out the places and the note",
+    query: object({}, { brief: boolean }),
+    reply: { ...bookingSchema, required: bookingSchema.required.filter((field) => !(field in LEFT_OUT_OF_BRIEF)) },
+    answer: async (ctx, { user, params, query }) =>
+      Object.assign(await showBooking(ctx, user, params.id), query.brief && LEFT_OUT_OF_BRIEF)
   });
 
   bookingAction(app, "/bookings/:id/cancel", {

@@ -26,6 +26,10 @@ export function requireOwn(booking, user) {
 
 export const lockBookingFor = async (ctx, user, id) => requireOwn(await lockBooking(ctx, id), user);
 
+/** To its rider, a replaced booking is the same trip as the one that stands in its place: gives that one, locked. */
+export const lockReplacement = async (ctx, booking) =>
+  booking.replacedById ? lockReplacement(ctx, await lockBooking(ctx, booking.replacedById)) : booking;
+
 export const pickupOf = (booking) => ({ lat: booking.pickupLat, lng: booking.pickupLng, text: booking.pickupText });
 
 export const dropOf = (booking) => ({ lat: booking.dropLat, lng: booking.dropLng, text: booking.dropText });

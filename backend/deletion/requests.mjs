@@ -2,7 +2,7 @@ import { isActive, isFinished } from "../../rules/booking-states.mjs";
 import { endSessionsOf } from "../accounts/sessions.mjs";
 import { cancelBooking } from "../bookings/cancelling.mjs";
 import { releaseDriver } from "../bookings/release-driver.mjs";
-import { lockBooking, openBookingsOf } from "../bookings/store.mjs";
+import { lockBooking, lockReplacement, openBookingsOf } from "../bookings/store.mjs";
 import { lockDriver } from "../drivers/row-lock.mjs";
 import { refusals } from "./refusals.mjs";
 
@@ -12,10 +12,9 @@ const CAUSE = "account_deleted";
 async function lockOpenBookings(ctx, user) {
   const locked = [];
   for (const { id } of await openBookingsOf(ctx, user)) {
-    let booking = await lockBooking(ctx, id);
+    const booking = await lockBooking(ctx, id);
     // It may have been replaced while this waited for the lock.
-    while (booking.replacedById && user.role === "rider") booking = await lockBooking(ctx, booking.replacedById);
-    locked.push(booking);
+    locked.push(user.role === "rider" ? await lockReplacement(ctx, booking) : booking);
   }
   return locked.filter((booking) => !isFinished(booking));
 }

@@ -163,6 +163,19 @@ for (const [cause, fallAway] of Object.entries(FALLING_AWAY)) {
   });
 }
 
+test("a rider who cancels a booking that was replaced meanwhile cancels the trip", async (t) => {
+  const { world, rider, booking, assign, look } = await bookAhead(t);
+  await assign(await world.driver());
+  await assign(await world.driver());
+  await assign(await world.driver(), (await look()).replacedById);
+  await rider.post(`/bookings/${booking.id}/cancel`);
+  const { items } = await rider.get("/bookings");
+  assert.deepEqual(
+    items.map(({ status, cancelledBy, cancelFee }) => [status, cancelledBy, cancelFee]),
+    [["cancelled", "rider", 0]]
+  );
+});
+
 test("past the pickup time, the replacement is an instant search", async (t) => {
   const { world, rider, booking, assign, look } = await bookAhead(t, { at: START + 40 * MINUTE });
   const driver = await world.driver();

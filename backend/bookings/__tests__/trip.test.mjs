@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+import { gunzipSync } from "node:zlib";
 import { MINUTE } from "../../../rules/india-time.mjs";
 import { iso } from "../../http/schemas.mjs";
-import { northOfPickup } from "../../testing/samples.mjs";
+import { DROP, northOfPickup, PICKUP } from "../../testing/samples.mjs";
 import { START, startWorld } from "../../testing/world.mjs";
 
 const wrongCode = ({ startCode }) => ({ startCode: startCode === "0000" ? "0001" : "0000" });
@@ -119,18 +120,28 @@ test("the operator sees a trip go silent and overdue, and closes it with a reaso
   );
 });
 
-test("a poll is empty when nothing changed, and at most 900 bytes with the longest note", async (t) => {
+test("a brief poll is empty when nothing changed, and at most 900 bytes with every text at its longest", async (t) => {
   const world = await startWorld(t);
   const prose =
     "मेरी माँ बीमार हैं और चल नहीं सकतीं, कृपया गाड़ी को पुराने शिव मंदिर के पीछे वाली गली तक ले आइए। नीले दरवाज़े वाला " +
     "तीसरा घर है। साथ में एक व्हीलचेयर, दो बैग और ऑक्सीजन सिलेंडर रहेगा, इसलिए डिक्की खाली रखें। पुल टूटा है तो नहर की " +
     "पटरी से घूमकर आना पड़ेगा। पहुँचने से दस मिनट पहले फ़ोन कर दीजिएगा, बहुत धन्यवाद भैया।";
-  const { rider, driver, booking } = await world.trip("arrived", { note: prose.slice(0, 300) });
+  const { rider, driver, booking } = await world.trip("arrived", {
+    note: prose.slice(0, 300),
+    pickup: { ...PICKUP, text: prose.slice(0, 160) },
+    drop: { ...DROP, text: prose.slice(-160) },
+    passengerName: prose.slice(100, 160),
+    passengerPhone: "9876543210"
+  });
   for (const user of [rider, driver]) {
-    const poll = (headers) => user.send("GET", `/bookings/${booking.id}`, undefined, headers);
-    const { rawPayload, headers } = await poll({ "accept-encoding": "gzip, br" });
+    const url = `/bookings/${booking.id}`;
+    const poll = (headers) =>
+      user.send("GET", `${url}?brief=true`, undefined, { "accept-encoding": "gzip", ...headers });
+    const { rawPayload, headers } = await poll();
     assert.ok(rawPayload.length <= 900, `${rawPayload.length} bytes`);
-    const unchanged = await poll({ "accept-encoding": "gzip, br", "if-none-match": headers.etag });
+    const { pickup, drop, note } = booking;
+    assert.deepEqual({ ...JSON.parse(gunzipSync(rawPayload)), pickup, drop, note }, await user.get(url));
+    const unchanged = await poll({ "if-none-match": headers.etag });
     assert.deepEqual([unchanged.statusCode, unchanged.body], [304, ""]);
   }
 });

@@ -11,8 +11,10 @@ async function readBooking(id) {
   const turn = nextTurn();
   const before = cachedBooking(id);
   try {
-    const booking = await api.get(`/bookings/${encodeURIComponent(id)}`);
-    storeBookings([booking], turn);
+    // The places and the note never change, so a booking that the phone has is read without them.
+    const unchanging = before && { pickup: before.pickup, drop: before.drop, note: before.note };
+    const booking = await api.get(`/bookings/${encodeURIComponent(id)}`, before && { brief: true });
+    storeBookings([{ ...unchanging, ...booking }], turn);
     if (before && before.status !== booking.status) refresh("/notifications");
   } catch (error) {
     if (error.status === 404) forgetBooking(id);
