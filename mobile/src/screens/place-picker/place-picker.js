@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useHardwareBack } from "@/components/hardware-back";
+import { useScreenBack } from "@/components/screen-back";
 import { useHere } from "@/state/here";
 import { useNearbyPlaces } from "@/state/places";
 import { PinStep } from "./pin-step";
@@ -22,7 +22,7 @@ export function PlacePicker({ title, near, current, onPick, onBack }) {
   const openPin = (point = current ?? centre) =>
     setPinStart(point ? { lat: point.lat, lng: point.lng, kmPerPx: VILLAGE_SCALE } : MIDDLE_OF_INDIA);
   const closePin = () => setPinStart(null);
-  useHardwareBack(pinStart ? closePin : null);
+  useScreenBack(pinStart ? closePin : null);
 
   if (pinStart) return <PinStep title={title} start={pinStart} onPick={onPick} onBack={closePin} />;
   return (

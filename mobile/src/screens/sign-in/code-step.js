@@ -6,7 +6,7 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { CodeField } from "@/components/code-field";
 import { useSecondsLeft } from "@/components/countdown";
-import { useHardwareBack } from "@/components/hardware-back";
+import { useScreenBack } from "@/components/screen-back";
 import { Notice } from "@/components/notice";
 import { Screen } from "@/components/screen";
 import { Text } from "@/components/text";
@@ -24,7 +24,7 @@ export function CodeStep({ sent, onSent, onBack }) {
   const verifying = useWrite((digits) => verifyCode(sent.phone, digits), { quiet: true });
   const resending = useSendCode(onSent);
   const resendIn = useSecondsLeft(sent.resendAt);
-  useHardwareBack(onBack);
+  useScreenBack(onBack);
 
   function type(text) {
     const digits = toLatinDigits(text).replace(/\D/g, "").slice(0, CODE_LENGTH);

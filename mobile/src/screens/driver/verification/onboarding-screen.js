@@ -4,7 +4,7 @@ import Undo from "lucide-react-native/icons/undo-2";
 import { useEffect } from "react";
 import { Button } from "@/components/button";
 import { confirm } from "@/components/confirm";
-import { useHardwareBack } from "@/components/hardware-back";
+import { useScreenBack } from "@/components/screen-back";
 import { Notice } from "@/components/notice";
 import { Pill } from "@/components/pill";
 import { Awaiting } from "@/components/placeholder";
@@ -38,7 +38,7 @@ export function OnboardingScreen() {
 function Application({ driver }) {
   const t = useText();
   const form = useApplicationForm(driver, { firstStep: useLocalSearchParams().step, onLeave: goBack });
-  useHardwareBack(form.back);
+  useScreenBack(form.back);
   const { profile } = driver;
   const Step = STEP_VIEWS[form.step];
   const number = STEPS.indexOf(form.step) + 1;

@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { Button } from "@/components/button";
-import { useHardwareBack } from "@/components/hardware-back";
+import { useScreenBack } from "@/components/screen-back";
 import { List } from "@/components/list";
 import { KIND_LOOKS } from "@/components/place-kind-looks";
 import { Placeholder } from "@/components/placeholder";
@@ -27,7 +27,7 @@ export function PlacesScreen() {
   const draft = usePlaceDraft();
   const formTitle = t(draft.place?.id ? "places.correct" : "places.add");
   const closeForm = draft.place && (() => draft.open(null));
-  useHardwareBack(closeForm);
+  useScreenBack(closeForm);
 
   if (draft.place && !isWide) {
     return (
