@@ -2,15 +2,46 @@ import Database from "better-sqlite3";
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
 
-class ImmediateDriver extends SqliteDriver {
-  // Taking the write lock first makes a transaction wait for another process, not fail halfway.
+/**
+ * A statement runs to its end at once, so only an open transaction makes others wait. Kysely's own driver queues every
+ * statement behind a lock whose cost grows with the square of those waiting.
+ */
+class SharingDriver extends SqliteDriver {
+  #shared;
+  #transaction;
+
+  async init() {
+    await super.init();
+    this.#shared = await super.acquireConnection();
+  }
+
+  async acquireConnection() {
+    const connection = {
+      executeQuery: async (query) => {
+        while (this.#transaction && this.#transaction.connection !== connection) await this.#transaction.ended;
+        return this.#shared.executeQuery(query);
+      }
+    };
+    return connection;
+  }
+
   async beginTransaction(connection) {
+    while (this.#transaction) await this.#transaction.ended;
+    const transaction = (this.#transaction = { connection });
+    transaction.ended = new Promise((resolve) => (transaction.end = resolve));
+    // Taking the write lock first makes a transaction wait for another process, not fail halfway.
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
   }
 
   // SQLite rolls back by itself on a full disk; a second rollback would fail and hide that cause.
   async rollbackTransaction(connection) {
     if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  }
+
+  async releaseConnection(connection) {
+    if (this.#transaction?.connection !== connection) return;
+    this.#transaction.end();
+    this.#transaction = undefined;
   }
 }
 
@@ -62,7 +93,7 @@ export function sqliteDialect(path) {
   const statements = new LRUCache({ max: 1000, memoMethod: (text) => prepareStatement(file, text) });
   const config = { database: { prepare: (text) => statements.memo(text), close: () => file.close() } };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => Object.assign(new ImmediateDriver(config), { file }),
+    createDriver: () => Object.assign(new SharingDriver(config), { file }),
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => new LocklessCompiler()
   });

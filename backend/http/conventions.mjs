@@ -2,6 +2,7 @@ import { crc32 } from "node:zlib";
 import compress from "@fastify/compress";
 import etag from "@fastify/etag";
 import { answerError } from "./errors.mjs";
+import { keepInStep } from "./in-step.mjs";
 import { refusals } from "./refusals.mjs";
 import { compileValidator } from "./validation.mjs";
 
@@ -23,6 +24,7 @@ export async function applyConventions(app) {
     parseJson(request, body || "{}", done)
   );
 
+  app.addHook("onRequest", keepInStep);
   app.addHook("onRequest", (request, reply, done) => {
     reply.header("cache-control", "private, no-cache").header("x-content-type-options", "nosniff");
     done();
