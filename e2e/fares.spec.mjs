@@ -6,7 +6,7 @@ test("the operator previews and saves a fare, which new bookings then use", asyn
   await option(page, "Sedan").click();
   await field(page, "Per km").fill("1400");
   await button(page, "Check and save").click();
-  await see(page, "Write a number from 1 to 200");
+  await see(page, "Write 1 to 200, with up to 2 decimals.");
   await snap(page, "fares-refused");
 
   await field(page, "Per km").fill("१४");

@@ -77,7 +77,7 @@ test("a payment that is not confirmed yet warns against paying twice, then gives
   await world.advance(MINUTE);
   await see(page, "₹460 का भुगतान हुआ");
   await snap(page, "receipt-hi");
-  await button(page, "भेजें").click();
+  await button(page, "शेयर करें").click();
   await see(page, "रसीद कॉपी हो गई");
   const shared = await page.evaluate(() => navigator.clipboard.readText());
   for (const line of ["कुल: ₹460", "रसीद नंबर: 1", "तरीका: कार्ड", "10 मार्च 2027", "UP 41 AT"]) {
