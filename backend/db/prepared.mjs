@@ -6,21 +6,28 @@ class Argument {
   }
 }
 
+const arg = (name) => sql.val(new Argument(name));
+
+/** `{ column: arg(column) }`, for the `values` of a prepared insert. */
+export const argsFor = (columns) => Object.fromEntries(columns.map((column) => [column, arg(column)]));
+
+function prepareOn(adapter, compiled) {
+  const run = adapter.prepare(compiled);
+  const parametersOf = (values) =>
+    compiled.parameters.map((value) => (value instanceof Argument ? (values[value.name] ?? null) : value));
+  return (db, values) => run(db, parametersOf(values));
+}
+
 /**
- * A query that is built once for each engine, for paths where building it would cost more than running it.
+ * A query that is built and planned once for each database, for paths where that would cost more than running it.
  * `build(db, arg)` marks values with `arg("name")`; the result is `(db, values) => rows`.
  */
 export function prepared(build) {
-  const byEngine = new Map();
-  return async (db, values) => {
-    const engine = db.getExecutor().adapter.constructor;
-    if (!byEngine.has(engine)) byEngine.set(engine, build(db, (name) => sql.val(new Argument(name))).compile());
-    const compiled = byEngine.get(engine);
-    const parameters = compiled.parameters.map((value) =>
-      value instanceof Argument ? (values[value.name] ?? null) : value
-    );
-    const { query, queryId } = compiled;
-    return (await db.executeQuery({ query, queryId, sql: compiled.sql, parameters })).rows;
+  const byDatabase = new WeakMap();
+  return (db, values) => {
+    const { adapter } = db.getExecutor();
+    if (!byDatabase.has(adapter)) byDatabase.set(adapter, prepareOn(adapter, build(db, arg).compile()));
+    return byDatabase.get(adapter)(db, values);
   };
 }
 
@@ -31,10 +38,9 @@ export function preparedInsert(table) {
     const columns = Object.keys(row);
     const key = columns.join();
     if (!byColumns.has(key)) {
-      const values = (arg) => Object.fromEntries(columns.map((column) => [column, arg(column)]));
       byColumns.set(
         key,
-        prepared((db, arg) => db.insertInto(table).values(values(arg)))
+        prepared((db) => db.insertInto(table).values(argsFor(columns)))
       );
     }
     return byColumns.get(key)(db, row);

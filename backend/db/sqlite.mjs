@@ -7,8 +7,14 @@ import { LRUCache } from "lru-cache";
  * statement behind a lock whose cost grows with the square of those waiting.
  */
 class SharingDriver extends SqliteDriver {
+  #database;
   #shared;
   #transaction;
+
+  constructor(database) {
+    super({ database });
+    this.#database = database;
+  }
 
   async init() {
     await super.init();
@@ -25,6 +31,14 @@ class SharingDriver extends SqliteDriver {
     return connection;
   }
 
+  /** Runs a statement without Kysely's layers, which take as long as a look-up by key does. */
+  async runDirectly(db, statement, parameters) {
+    while (this.#transaction && !db.isTransaction) await this.#transaction.ended;
+    if (statement.reader) return statement.all(parameters);
+    statement.run(...parameters);
+    return [];
+  }
+
   async beginTransaction(connection) {
     while (this.#transaction) await this.#transaction.ended;
     const transaction = (this.#transaction = { connection });
@@ -35,7 +49,7 @@ class SharingDriver extends SqliteDriver {
 
   // SQLite rolls back by itself on a full disk; a second rollback would fail and hide that cause.
   async rollbackTransaction(connection) {
-    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+    if (this.#database.isInTransaction()) await super.rollbackTransaction(connection);
   }
 
   async releaseConnection(connection) {
@@ -59,26 +73,26 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/** Rows are read as arrays and named here: the addon takes several times longer to build a wide object itself. */
+/** Compiles `(values) => row`. Setting a wide row's fields one by one, here or in the addon, is several times slower. */
+function compileRowMaker(columns) {
+  const fields = columns.map(({ name }, at) => `${JSON.stringify(name)}: values[${at}]`);
+  return new Function("values", `return { ${fields.join()} }`);
+}
+
 function prepareStatement(file, text) {
   const statement = file.prepare(text);
   if (!statement.reader) return statement;
-  let names = [];
-  let blank;
+  let width;
+  let makeRow;
 
-  function nameValues(values) {
+  function toRow(values) {
     // A migration can widen "select *" after it was prepared.
-    if (names.length !== values.length) {
-      names = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
-    }
-    const row = { ...blank };
-    for (let at = 0; at < values.length; at++) if (values[at] !== null) row[names[at]] = values[at];
-    return row;
+    if (width !== values.length) [width, makeRow] = [values.length, compileRowMaker(statement.columns())];
+    return makeRow(values);
   }
 
   statement.raw();
-  return { reader: true, all: (parameters) => statement.all(parameters).map(nameValues) };
+  return { reader: true, all: (parameters) => statement.all(...parameters).map(toRow) };
 }
 
 export function sqliteDialect(path) {
@@ -86,15 +100,27 @@ export function sqliteDialect(path) {
   file.pragma("journal_mode = WAL");
   // An acknowledged write must outlive a power cut.
   file.pragma("synchronous = FULL");
-  file.pragma("secure_delete = FAST");
+  // "FAST" would leave an erased photo in the file's unused pages.
+  file.pragma("secure_delete = ON");
   // Otherwise the pages that a savepoint may have to restore spill into a file.
   file.pragma("temp_store = MEMORY");
 
   const statements = new LRUCache({ max: 1000, memoMethod: (text) => prepareStatement(file, text) });
-  const config = { database: { prepare: (text) => statements.memo(text), close: () => file.close() } };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => Object.assign(new SharingDriver(config), { file }),
-    createAdapter: () => new TransactionalAdapter(),
+  const database = {
+    prepare: (text) => statements.memo(text),
+    isInTransaction: () => file.inTransaction,
+    close: () => file.close()
+  };
+  const driver = new SharingDriver(database);
+
+  function prepare({ sql }) {
+    const statement = database.prepare(sql);
+    return (db, parameters) => driver.runDirectly(db, statement, parameters);
+  }
+
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => driver,
+    createAdapter: () => Object.assign(new TransactionalAdapter(), { prepare }),
     createQueryCompiler: () => new LocklessCompiler()
   });
 }

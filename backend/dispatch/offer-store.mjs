@@ -1,10 +1,10 @@
 import { newId } from "../db/ids.mjs";
-import { prepared } from "../db/prepared.mjs";
+import { argsFor, prepared } from "../db/prepared.mjs";
 
-const insertOffer = prepared((db, arg) =>
+const insertOffer = prepared((db) =>
   db
     .insertInto("offers")
-    .values({ id: arg("id"), bookingId: arg("bookingId"), driverId: arg("driverId"), openUntil: arg("openUntil") })
+    .values(argsFor(["id", "bookingId", "driverId", "openUntil"]))
     .onConflict((conflict) => conflict.doNothing())
     .returning("id")
 );

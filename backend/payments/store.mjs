@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { indiaDate } from "../../rules/india-time.mjs";
 import { refusals as bookingRefusals } from "../bookings/refusals.mjs";
 import { lockBooking, lockBookingFor } from "../bookings/store.mjs";
-import { prepared } from "../db/prepared.mjs";
+import { argsFor, prepared } from "../db/prepared.mjs";
 import { refusals } from "../http/refusals.mjs";
 
 export const amountDue = (payment) => payment.charge + payment.previousDues;
@@ -42,10 +42,10 @@ export async function lockPaymentFor(ctx, user, id) {
 const TOTAL_KEY = ["day", "kind", "status", "method", "paidTwice"];
 const TOTAL_SUMS = ["count", "charge", "refunded"];
 
-const addToTotal = prepared((db, arg) =>
+const addToTotal = prepared((db) =>
   db
     .insertInto("paymentTotals")
-    .values(Object.fromEntries([...TOTAL_KEY, ...TOTAL_SUMS].map((column) => [column, arg(column)])))
+    .values(argsFor([...TOTAL_KEY, ...TOTAL_SUMS]))
     .onConflict((conflict) =>
       conflict
         .columns(TOTAL_KEY)
@@ -87,7 +87,7 @@ const RECORD_COLUMNS = ["paymentId", "kind", "paise", "method", "reference", "ac
 
 const insertRecord = prepared((db, arg) =>
   db.insertInto("paymentRecords").values({
-    ...Object.fromEntries(RECORD_COLUMNS.map((column) => [column, arg(column)])),
+    ...argsFor(RECORD_COLUMNS),
     position: db
       .selectFrom("paymentRecords")
       .select((eb) => eb.fn.countAll().as("count"))
@@ -101,16 +101,10 @@ export async function addRecord(ctx, payment, kind, details) {
   await insertRecord(ctx.db, { paymentId: payment.id, kind, paise, createdAt: ctx.now(), ...details });
 }
 
-const insertPayment = prepared((db, arg) =>
+const insertPayment = prepared((db) =>
   db
     .insertInto("payments")
-    .values(
-      Object.fromEntries(
-        ["id", "kind", "riderId", "driverId", "createdAt", "charge", "previousDues", "method", "status"].map(
-          (column) => [column, arg(column)]
-        )
-      )
-    )
+    .values(argsFor(["id", "kind", "riderId", "driverId", "createdAt", "charge", "previousDues", "method", "status"]))
     .returningAll()
 );
 

@@ -1,9 +1,13 @@
 // Plants details that occur nowhere else, deletes their owner, and searches every row of every table for them.
 import assert from "node:assert/strict";
+import fs from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
 import { test } from "node:test";
 import { DAY, HOUR, MINUTE } from "../../../rules/india-time.mjs";
 import { samplePhoto } from "../../testing/samples.mjs";
 import { startWorld } from "../../testing/world.mjs";
+import { saveUpload } from "../../uploads/store.mjs";
 
 const PICKUP = { lat: 26.601234, lng: 81.361357, text: "Behind Zqpickup well" };
 const DROP = { lat: 26.812468, lng: 81.369753, text: "Zqdrop clinic" };
@@ -116,6 +120,22 @@ test("nothing of a driver is left, while the books and the rider's details stay"
   assert.equal((await rider.get(`/bookings/${booking.id}`)).pickup.text, PICKUP.text);
   assert.deepEqual((await operator.get("/operator/ratings")).items, []);
   await operator.refused("not_found", "GET", photoUrl);
+});
+
+test("an erased photo does not linger in the SQLite file's unused pages", async (t) => {
+  const folder = await fs.mkdtemp(path.join(os.tmpdir(), "taxi-test-"));
+  const database = path.join(folder, "taxi.sqlite");
+  const world = await startWorld(t, { database });
+  t.after(() => fs.rm(folder, { recursive: true }));
+  const isInFile = () => world.restart().then(async () => (await fs.readFile(database)).includes("Zqlicence"));
+
+  const driver = await world.applicant();
+  const photo = Buffer.alloc(200_000, "Zqlicence");
+  await saveUpload(world.ctx, driver.id, { small: photo, large: photo });
+  assert.equal(await isInFile(), true);
+  await driver.post("/me/deletion");
+  await world.advance(28 * DAY);
+  assert.equal(await isInFile(), false);
 });
 
 test("an operator's name and number go, and their fare changes stay", async (t) => {
