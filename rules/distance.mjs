@@ -16,8 +16,10 @@ export function straightKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** The figure that is shown and priced, to 0.1 km. */
-export const roadKm = (from, to, roadFactor) => Math.round(straightKm(from, to) * roadFactor * 10) / 10;
+/** Distances are shown and priced to 0.1 km. */
+export const roundKm = (km) => Math.round(km * 10) / 10;
+
+export const roadKm = (from, to, roadFactor) => roundKm(straightKm(from, to) * roadFactor);
 
 export const isRouteServed = (distanceKm) => distanceKm >= SHORTEST_ROUTE_KM && distanceKm <= LONGEST_ROUTE_KM;
 

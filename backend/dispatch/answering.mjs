@@ -1,4 +1,4 @@
-import { straightKm } from "../../rules/distance.mjs";
+import { roundKm, straightKm } from "../../rules/distance.mjs";
 import { dropOf, lockBooking, pickupOf } from "../bookings/store.mjs";
 import { prepared } from "../db/prepared.mjs";
 import { lockDriver } from "../drivers/row-lock.mjs";
@@ -28,7 +28,7 @@ export async function listOffers(ctx, driverId) {
     ...offer,
     pickup: pickupOf(offer),
     drop: dropOf(offer),
-    pickupKm: Math.round(straightKm({ lat: offer.lastLat, lng: offer.lastLng }, pickupOf(offer)) * 10) / 10,
+    pickupKm: roundKm(straightKm({ lat: offer.lastLat, lng: offer.lastLng }, pickupOf(offer))),
     scheduledAt: iso(offer.scheduledAt),
     expiresAt: iso(offer.openUntil)
   }));

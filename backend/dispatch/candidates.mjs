@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { withoutSeparators } from "../../rules/digits.mjs";
-import { straightKm } from "../../rules/distance.mjs";
+import { roundKm, straightKm } from "../../rules/distance.mjs";
 import { ratingAvgOf } from "../../rules/rating.mjs";
 import { pickupOf } from "../bookings/store.mjs";
 import { iso } from "../http/schemas.mjs";
@@ -8,6 +8,7 @@ import { problemWith } from "./eligibility.mjs";
 
 const MOST_SUITABLE = 20;
 const MOST_UNSUITABLE = 10;
+const CLOSE_BY_DEGREES = 0.5;
 
 const holds = (eb, column, typed) =>
   eb(eb.fn("lower", [column]), "like", sql`${`%${typed.toLowerCase().replace(/[!%_]/g, "!$&")}%`} escape '!'`);
@@ -35,19 +36,25 @@ export async function listCandidates(ctx, booking, q) {
     .$if(Boolean(q?.trim()), (drivers) => drivers.where(matches(q.trim())))
     .orderBy(nearness, (order) => order.asc().nullsLast());
 
+  // Judging every driver in the country is slow, and needless when there are enough close by.
+  async function firstOf(query, count) {
+    const close = await query
+      .where(nearness, "<=", CLOSE_BY_DEGREES ** 2)
+      .limit(count)
+      .execute();
+    return close.length === count ? close : query.limit(count).execute();
+  }
+
   const suitable = nearest.where("drivers.vehicleClass", "=", booking.vehicleClass).where(problem, "is", null);
   const unsuitable = nearest.where(problem, "is not", null);
-  const drivers = [
-    ...(await suitable.limit(MOST_SUITABLE).execute()),
-    ...(await unsuitable.limit(MOST_UNSUITABLE).execute())
-  ];
+  const drivers = [...(await firstOf(suitable, MOST_SUITABLE)), ...(await firstOf(unsuitable, MOST_UNSUITABLE))];
   return drivers.map((driver) => {
     const position = ctx.positions.latest(driver.userId, driver);
     return {
       ...driver,
       online: driver.online === 1,
       lastSeenAt: iso(position?.seenAt),
-      distanceKm: position ? Math.round(straightKm(position, pickup) * 10) / 10 : undefined,
+      distanceKm: position ? roundKm(straightKm(position, pickup)) : undefined,
       ratingAvg: ratingAvgOf(driver),
       problem: driver.problem ?? undefined
     };

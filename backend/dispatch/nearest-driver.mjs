@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { KM_PER_DEGREE, straightKm } from "../../rules/distance.mjs";
 import { MINUTE } from "../../rules/india-time.mjs";
 import { pickupOf } from "../bookings/store.mjs";
@@ -7,7 +8,7 @@ import { hasOpenOffer } from "./offer-store.mjs";
 
 export const OFFER_RADIUS_KM = 15;
 // Looking close by first keeps the search short in a town full of drivers.
-const RADII_KM = [1.5, 5, OFFER_RADIUS_KM];
+const RADII_KM = [4, OFFER_RADIUS_KM];
 const POSITION_LIFE = 2 * MINUTE;
 const REST_AFTER_LAPSE = MINUTE;
 
@@ -16,6 +17,15 @@ export function boxAround({ lat, lng }, radiusKm) {
   const latSpan = (radiusKm / KM_PER_DEGREE) * 1.01;
   const lngSpan = latSpan / Math.cos((lat * Math.PI) / 180);
   return { south: lat - latSpan, north: lat + latSpan, west: lng - lngSpan, east: lng + lngSpan };
+}
+
+// The index of drivers is cut into bands of a tenth of a degree of latitude. The widest box crosses four.
+const BAND = sql`round("lastLat" * 10)`;
+
+function bandsOf({ south }) {
+  // The engines round a half differently, so a box that begins on one takes in the band below.
+  const first = Math.ceil(south * 10 - 0.5);
+  return { band1: first, band2: first + 1, band3: first + 2, band4: first + 3 };
 }
 
 const findFreeDrivers = prepared((db, arg) => {
@@ -33,7 +43,8 @@ const findFreeDrivers = prepared((db, arg) => {
         .as("lapsedAt")
     )
     .where("vehicleClass", "=", arg("vehicleClass"))
-    .where("online", "=", 1)
+    .where("online", "=", sql.lit(1))
+    .where(BAND, "in", ["band1", "band2", "band3", "band4"].map(arg))
     .where((eb) => eb.between("lastLat", arg("south"), arg("north")))
     .where((eb) => eb.between("lastLng", arg("west"), arg("east")))
     .where("lastSeenAt", ">", arg("seenAfter"))
@@ -55,15 +66,20 @@ const findFreeDrivers = prepared((db, arg) => {
 export async function chooseDriver(ctx, booking) {
   const now = ctx.now();
   const pickup = pickupOf(booking);
-  const search = { ...needsOf(booking, now), bookingId: booking.id, rideId: booking.rideId };
+  const search = {
+    bookingId: booking.id,
+    rideId: booking.rideId,
+    seenAfter: now - POSITION_LIFE,
+    ...needsOf(booking, now)
+  };
   // With no processor, digital money can only go to the driver's own UPI ID.
   const canBePaid = (driver) => booking.paymentMethod === "cash" || ctx.processor || driver.upiId;
 
   let free;
   for (const radiusKm of RADII_KM) {
-    const values = { ...search, ...boxAround(pickup, radiusKm), seenAfter: now - POSITION_LIFE };
-    free = (await findFreeDrivers(ctx.db, values))
-      .map((driver) => ({ ...driver, km: straightKm(driver, pickup) }))
+    const box = boxAround(pickup, radiusKm);
+    free = (await findFreeDrivers(ctx.db, Object.assign(search, box, bandsOf(box))))
+      .map((driver) => ({ km: straightKm(driver, pickup), ...driver }))
       .filter(({ km }) => km <= radiusKm + 1e-9)
       .sort((one, other) => one.km - other.km);
     const driver = free.find((driver) => !driver.lapsedAt && canBePaid(driver));

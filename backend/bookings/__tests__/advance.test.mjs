@@ -77,6 +77,17 @@ test("at 20:00, or on booking if later, overnight pickups with no driver are ann
   );
 });
 
+test("the operator is shown the nearest 20 drivers, however far off the last of them are", async (t) => {
+  const { world, operator, booking } = await bookAhead(t);
+  const shown = async () =>
+    (await operator.get(`/operator/bookings/${booking.id}/drivers`)).items.map(({ distanceKm }) => distanceKm);
+  const close = Array.from({ length: 19 }, (_, at) => at + 1);
+  for (const km of [300, 200, ...close]) await world.driver({ at: northOfPickup(km) });
+  assert.deepEqual(await shown(), [...close, 200]);
+  for (const km of [40, 30]) await world.driver({ at: northOfPickup(km) });
+  assert.deepEqual(await shown(), [...close, 30]);
+});
+
 test("the operator is told why a driver cannot be assigned; spans that only touch do not overlap", async (t) => {
   const { world, rider, operator, booking, assign } = await bookAhead(t, { passengers: 4 });
   const [far, near] = [await world.driver({ at: northOfPickup(40) }), await world.driver({ at: northOfPickup(1) })];
