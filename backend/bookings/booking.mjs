@@ -28,19 +28,18 @@ async function requireRoomFor(ctx, rider, { scheduledAt }) {
 }
 
 async function priceOf(ctx, request) {
-  const { distanceKm, options, rules, pickupAt } = await estimateTrip(ctx, request);
-  const ofClass = ({ vehicleClass }) => vehicleClass === request.vehicleClass;
-  const { fareEstimate } = options.find(ofClass);
+  const { distanceKm, options, rules, pickupAt } = await estimateTrip(ctx, request, request.vehicleClass);
+  const [{ fareEstimate }] = options;
   requireFareAsShown(fareEstimate, request.fareEstimate);
-  const fareRule = JSON.stringify(rules.find(ofClass), Object.keys(FARE_LIMITS));
+  const fareRule = JSON.stringify(rules[0], Object.keys(FARE_LIMITS));
   return { distanceKm, fareEstimate, fareRule, pricedAt: pickupAt };
 }
 
+/** Gives `{ created }` or, for a repeat of a request, `{ earlierId }`. */
 export async function createBooking(ctx, rider, request) {
   const { clientRequestId, vehicleClass, pickup, drop, passengers, paymentMethod, retryOfId } = request;
-  // Replay records are swept in time; this key stays as long as the booking.
   const [earlier] = await findByRequest(ctx.db, { riderId: rider.id, clientRequestId });
-  if (earlier) return earlier;
+  if (earlier) return { earlierId: earlier.id };
 
   if (passengers > CLASS_SEATS[vehicleClass]) throw refusals.too_many_passengers({ field: "passengers" });
   const passengerPhone = request.passengerPhone?.trim() && requirePhone(request.passengerPhone, "passengerPhone");
@@ -69,8 +68,7 @@ export async function createBooking(ctx, rider, request) {
     rideId: retried?.rideId
   };
   const booking = await openBooking(ctx, terms, { actorId: rider.id });
-  await offerToNextDriver(ctx, booking);
-  return booking;
+  return { created: await offerToNextDriver(ctx, booking) };
 }
 
 /** Moves an unassigned advance booking. Its own rule prices the new time. */

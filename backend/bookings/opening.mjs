@@ -7,18 +7,21 @@ import { insertBooking, recordEvent } from "./store.mjs";
 export async function openBooking(ctx, terms, { actorId } = {}) {
   const id = newId();
   const now = ctx.now();
-  const booking = await insertBooking(ctx, {
-    ...terms,
-    id,
-    clientRequestId: terms.clientRequestId ?? id,
-    rideId: terms.rideId ?? id,
-    status: terms.scheduledAt ? "requested" : "searching",
-    searchEndsAt: terms.scheduledAt ?? now + SEARCH_DURATION,
-    startCode: randomDigits(4),
-    deadlinesMet: "",
-    createdAt: now,
-    updatedAt: now
-  });
+  const booking = await insertBooking(
+    ctx,
+    Object.assign(terms, {
+      id,
+      clientRequestId: terms.clientRequestId ?? id,
+      rideId: terms.rideId ?? id,
+      status: terms.scheduledAt ? "requested" : "searching",
+      searchEndsAt: terms.scheduledAt ?? now + SEARCH_DURATION,
+      startCode: randomDigits(4),
+      cancelFee: 0,
+      deadlinesMet: "",
+      createdAt: now,
+      updatedAt: now
+    })
+  );
   await recordEvent(ctx, booking, booking.status, { actorId });
   return booking;
 }

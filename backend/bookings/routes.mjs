@@ -17,9 +17,9 @@ import {
   rupees,
   text
 } from "../http/schemas.mjs";
-import { answerWithBooking, bookingAction, itsDriver } from "./booking-action.mjs";
+import { bookingAction, itsDriver } from "./booking-action.mjs";
 import { bookingSchema, paymentMethod } from "./booking-schema.mjs";
-import { showBooking } from "./booking-view.mjs";
+import { showBooking, viewOf } from "./booking-view.mjs";
 import { createBooking, rescheduleBooking, switchToCash } from "./booking.mjs";
 import { cancelAs, reportDriverNoShow, reportRiderNoShow } from "./leaving.mjs";
 import { listOwnBookings } from "./lists.mjs";
@@ -52,11 +52,15 @@ function riderRoutes(app) {
   const roles = ["rider"];
 
   write(app, "POST", "/bookings", {
-    ...answerWithBooking,
     summary: "Book a ride, now or for later",
     roles,
     body: bookingRequest,
-    act: async (ctx, { user, body }) => (await createBooking(ctx, user, body)).id
+    reply: bookingSchema,
+    findsOwnRepeats: true,
+    act: (ctx, { user, body }) => createBooking(ctx, user, body),
+    // A new booking has no driver and no payment, so there is nothing more to read for its view.
+    answer: (ctx, { user }, { created, earlierId }) =>
+      created ? viewOf(ctx, user, created) : showBooking(ctx, user, earlierId)
   });
 
   bookingAction(app, "/bookings/:id/reschedule", {

@@ -63,7 +63,7 @@ export async function recordEvent(ctx, booking, kind, { actorId, reason } = {}) 
 }
 
 export async function insertBooking(ctx, booking) {
-  const row = { ...booking, ...derivedColumns(booking) };
+  const row = Object.assign(booking, derivedColumns(booking));
   await insertRow(ctx.db, row);
   return row;
 }

@@ -12,10 +12,11 @@ export function requirePickupTime(ctx, scheduledAt) {
   return instantOf(scheduledAt);
 }
 
-/** Prices every class, and gives the `rules` and the `pickupAt` that it used. */
-export async function estimateTrip(ctx, { pickup, drop, scheduledAt }) {
+/** Prices every class, or `onlyClass`, and gives the `rules` and the `pickupAt` that it used. */
+export async function estimateTrip(ctx, { pickup, drop, scheduledAt }, onlyClass) {
   const pickupAt = requirePickupTime(ctx, scheduledAt);
   const table = await fareTable(ctx);
+  if (onlyClass) table.rules = table.rules.filter(({ vehicleClass }) => vehicleClass === onlyClass);
   const { served, distanceKm, options } = estimateFares(table, { pickup, drop, pickupAt });
   if (!served) throw refusals.route_not_served({ distanceKm });
   return { distanceKm, options, pickupAt, rules: table.rules };

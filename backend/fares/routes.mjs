@@ -1,6 +1,6 @@
 import { read, route, write } from "../http/routes.mjs";
 import { array, coordinates, cursor, instant, integer, listOf, number, object, string } from "../http/schemas.mjs";
-import { previousDuesOf } from "../payments/booking-hooks.mjs";
+import { previousDuesOf } from "../payments/dues.mjs";
 import { estimateTrip } from "./estimates.mjs";
 import { changeFares, listFareChanges, showFareTable } from "./fare-table.mjs";
 import { fareSettings, vehicleClass } from "./schemas.mjs";

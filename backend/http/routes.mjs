@@ -17,17 +17,22 @@ const replayKeyOf = ({ user, method, routeOptions, params, body, query }) => ({
   route: [method, routeOptions.url, ...Object.values(params)].join(" ")
 });
 
-function requireSession(ctx, roles) {
-  return async (request) => {
-    request.token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
-    request.user = request.token && (await userOfToken(ctx, request.token));
-    if (!request.user) throw refusals.unauthorized();
-    if (roles && !roles.includes(request.user.role)) throw refusals.forbidden();
+const findCaller = (ctx) => async (request) => {
+  request.token = /^Bearer (\S+)$/i.exec(request.headers.authorization)?.[1];
+  request.user = request.token && (await userOfToken(ctx, request.token));
+};
+
+// A stage after `findCaller`, so that the rate limit between them also counts those who are turned away.
+function admit(roles) {
+  return ({ user }, _reply, _payload, done) => {
+    if (!user) return done(refusals.unauthorized());
+    done(roles && !roles.includes(user.role) ? refusals.forbidden() : null);
   };
 }
 
-async function defaultToEmptyBody(request) {
+function defaultToEmptyBody(request, _reply, done) {
   request.body ??= {};
+  done();
 }
 
 /**
@@ -39,7 +44,8 @@ export function route(app, method, url, { summary, roles, params, query, body, r
   app.route({
     method,
     url,
-    onRequest: roles === PUBLIC ? [] : [requireSession(app.ctx, roles)],
+    onRequest: roles === PUBLIC ? [] : [findCaller(app.ctx)],
+    preParsing: roles === PUBLIC ? [] : [admit(roles)],
     preValidation: body ? [defaultToEmptyBody] : [],
     schema: {
       summary,
@@ -59,15 +65,17 @@ export const read = (app, url, definition) => route(app, "GET", url, definition)
 
 /**
  * Adds a signed-in write that is safe to repeat. `act(ctx, request)` runs in a transaction and returns the id of its
- * record; `answer(ctx, request, id)` runs after the commit, and again for each repeat.
+ * record; `answer(ctx, request, id)` runs after the commit, and again for each repeat. With `findsOwnRepeats`, no replay
+ * record is kept: `act` runs for a repeat too, and may return anything.
  */
-export function write(app, method, url, { body = NOTHING, act, answer, ...definition }) {
+export function write(app, method, url, { body = NOTHING, findsOwnRepeats, act, answer, ...definition }) {
   route(app, method, url, {
     ...definition,
     query: REQUEST_ID,
     body: { ...body, properties: { ...REQUEST_ID.properties, ...body.properties } },
     answer: async (ctx, request) => {
-      const recordId = await actOnce(ctx, replayKeyOf(request), (ctx, account) => {
+      const key = findsOwnRepeats ? { userId: request.user.id } : replayKeyOf(request);
+      const recordId = await actOnce(ctx, key, (ctx, account) => {
         // Judged under the user's lock: their previous write may have changed the account since this one was let in.
         if (definition.roles && account.role !== request.user.role) throw refusals.forbidden();
         if (definition.roles && account.deletionRequestedAt) throw refusals.deletion_pending();

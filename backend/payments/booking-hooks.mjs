@@ -4,8 +4,6 @@ import { lockLooseFees, sumOfFees } from "./dues.mjs";
 import { openPayment, savePayment } from "./store.mjs";
 import { askRiderIfNeeded, waitingChargeAt } from "./trip-fare.mjs";
 
-export { previousDuesOf } from "./dues.mjs";
-
 export async function chargeCancelFee(ctx, booking) {
   await openPayment(ctx, booking, { kind: "fee", charge: booking.cancelFee });
 }

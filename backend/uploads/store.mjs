@@ -70,6 +70,7 @@ function tripShowing(ctx, riderId, uploadId) {
     .where((eb) =>
       eb.or([eb("driverPhotoUrl", "=", urlOfUpload(uploadId)), eb("vehicleId", "in", keepers), eb("id", "in", keepers)])
     )
+    .orderBy("id", "desc")
     .limit(1)
     .executeTakeFirst();
 }

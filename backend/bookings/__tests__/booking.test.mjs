@@ -8,7 +8,7 @@ import { START, startWorld } from "../../testing/world.mjs";
 const request = (changes) => tripRequest({ clientRequestId: "first", fareEstimate: 460, ...changes });
 const countBookings = async (rider) => (await rider.get("/bookings")).items.length;
 
-test("a repeat books nothing more: at once, after a restart, or after its replay record is gone", async (t) => {
+test("a repeat books nothing more: at once, after a restart, or a month later", async (t) => {
   const world = await startWorld(t, { onDisk: true });
   const rider = await world.rider();
   const book = () => rider.post("/bookings", request());
@@ -22,6 +22,17 @@ test("a repeat books nothing more: at once, after a restart, or after its replay
   assert.equal(answers.at(-1).status, "no_driver");
   assert.equal(await countBookings(rider), 1);
   assert.notEqual((await (await world.rider()).post("/bookings", request())).id, answers[0].id);
+});
+
+test("a new booking is answered as it is then read", async (t) => {
+  const world = await startWorld(t);
+  const rider = await world.rider();
+  await world.driver();
+  const forAnother = { passengerName: "Asha", passengerPhone: "98765 43210", note: "By the well" };
+  for (const changes of [{ paymentMethod: "digital" }, { scheduledAt: iso(START + DAY), ...forAnother }]) {
+    const created = await world.book(rider, changes);
+    assert.deepEqual(created, await rider.get(`/bookings/${created.id}`));
+  }
 });
 
 test("a higher fare is asked about, a lower one stands, and later edits never touch the booking", async (t) => {
