@@ -3,6 +3,7 @@ import net from "node:net";
 import path from "node:path";
 import tls from "node:tls";
 import envPaths from "env-paths";
+import { parsePhone } from "../rules/phone.mjs";
 import { parseDltTemplates } from "./production/dlt-templates.mjs";
 
 const DEFAULT_PORT = 3000;
@@ -49,6 +50,8 @@ const isUrl = (text, pattern) => URL.canParse(text) && pattern.test(text);
 
 const origin = (text) =>
   new URL(satisfying(() => isUrl(text, /^https:\/\/[^/?#]+\/?$/i), "like https://taxi.example.org")(text)).origin;
+
+const mobileNumber = (text) => parsePhone(satisfying(parsePhone, "an Indian mobile number")(text));
 
 function isAddressRange(text) {
   const [, address = "", bits = 1] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
@@ -145,6 +148,7 @@ export const readProductionSettings = (env = process.env) =>
       port: readPort(read, https && 443),
       database: readDatabase(read),
       publicUrl: read.optional("PUBLIC_URL", origin),
+      officePhone: read.optional("OFFICE_PHONE", mobileNumber),
       paymentProcessor: read.optional("PAYMENT_PROCESSOR", fs.realpathSync),
       smsHourlyLimit: read.optional("SMS_HOURLY_LIMIT", wholeNumber(1, 1e9)) ?? 1000,
       signInHourlyLimit: read.optional("SIGN_IN_HOURLY_LIMIT", wholeNumber(1, 1e9)) ?? 300,

@@ -3,8 +3,8 @@ import { createPositionBuffer } from "./dispatch/positions.mjs";
 import { createPlaceDirectory } from "./places/directory.mjs";
 
 /**
- * What every operation is handed. `parts` are `db`, `sms` and, optionally, `processor`, `publicUrl`, `log`,
- * `extraTasks` for the sweep, and replacements for `now` and `newSignInCode`.
+ * What every operation is handed. `parts` are `db`, `sms` and, optionally, `processor`, `publicUrl`, `officePhone`,
+ * `log`, `extraTasks` for the sweep, and replacements for `now` and `newSignInCode`.
  */
 export function createContext({ now = Date.now, ...parts }) {
   return {

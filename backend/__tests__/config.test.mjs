@@ -28,6 +28,7 @@ const WRONG = {
   KANNEL_URL: ["127.0.0.1:13013", "ftp://kannel", "http://taxi:secret@127.0.0.1"],
   DATABASE_URL: ["mysql://taxi:secret@127.0.0.1/taxi", "sqlite:taxi.db", "postgres://taxi:secret@[/taxi"],
   PUBLIC_URL: ["http://taxi.example.org", "taxi.example.org", "https://example.org/taxi"],
+  OFFICE_PHONE: ["12345", "the office"],
   DLT_ENTITY_ID: ["12&tpl=1"],
   SMS_HOURLY_LIMIT: ["0", "many"],
   LOG_LEVEL: ["trace"],

@@ -5,12 +5,12 @@ const demo = object({ code: string, simulatedDriver: string, signIns: array(obje
 
 export async function healthRoutes(app) {
   read(app, "/health", {
-    summary: "Answers 200 while the database does",
+    summary: "Answers 200 while the database does, with the office's number if one is set",
     roles: PUBLIC,
-    reply: object({ ok: boolean }, { demo }),
+    reply: object({ ok: boolean }, { officePhone: string, demo }),
     answer: async (ctx) => {
       await ctx.db.selectFrom("fareRules").select("vehicleClass").limit(1).execute();
-      return { ok: true, demo: ctx.demo };
+      return { ok: true, officePhone: ctx.officePhone, demo: ctx.demo };
     }
   });
 }

@@ -27,6 +27,7 @@ export async function createProductionServer(settings, { log, webDir, now = Date
     sms,
     processor,
     publicUrl: settings.publicUrl,
+    officePhone: settings.officePhone,
     log,
     now,
     extraTasks: [sweepHourlyCounts]

@@ -79,9 +79,18 @@ test("one user's flood is refused without slowing a neighbour on the same addres
   // The limiter's minute runs on the real clock.
   const now = Date.now();
   t.mock.method(Date, "now", () => now);
-  for (let calls = 0; calls < 600; calls++) await noisy.get("/me");
+  for (let calls = 0; calls < 300; calls++) {
+    await noisy.get("/me");
+    await noisy.refused("forbidden", "GET", "/offers");
+  }
   assert.equal((await noisy.refused("rate_limited", "GET", "/me")).retryInSec, 60);
   await neighbour.get("/me");
+});
+
+test("the office's number is given as it can be dialled, and only if it is set", async (t) => {
+  const healthWith = async (env) => (await startProduction(t, env)).anonymous.get("/health");
+  assert.deepEqual(await healthWith({ OFFICE_PHONE: "098765 43210" }), { ok: true, officePhone: "+919876543210" });
+  assert.deepEqual(await healthWith({}), { ok: true });
 });
 
 test("logs are JSON lines with no phone number, code, token, search or place", async (t) => {
