@@ -99,7 +99,7 @@ program
   .action(async (file, options) => {
     const { backUp } = await import("./production/backup.mjs");
     const location = chosenDatabase(options);
-    backUp(location, file);
+    await backUp(location, file);
     console.log(`Copied ${location} to ${file}, and checked the copy.`);
   });
 

@@ -74,11 +74,11 @@ test("a backup taken during writes is consistent, private, and can be served", a
 test("a backup never replaces a file, makes up a database or pretends to copy PostgreSQL", async (t) => {
   const folder = temporaryFolder(t);
   const [file, other] = ["taxi.sqlite", "other.sqlite"].map((name) => path.join(folder, name));
-  assert.throws(() => backUp(file, other), /no database at/);
+  await assert.rejects(backUp(file, other), /no database at/);
   fs.writeFileSync(file, "This is no database, only some words.");
-  assert.throws(() => backUp(file, file), /exists already/);
-  assert.throws(() => backUp(file, other), /not a database/);
-  assert.throws(() => backUp("postgres://taxi@127.0.0.1/taxi", other), /pg_dump/);
+  await assert.rejects(backUp(file, file), /exists already/);
+  await assert.rejects(backUp(file, other), /not a database/);
+  await assert.rejects(backUp("postgres://taxi@127.0.0.1/taxi", other), /pg_dump/);
   assert.deepEqual(fs.readdirSync(folder), ["taxi.sqlite"]);
 });
 
@@ -121,7 +121,7 @@ test("a move that breaks off leaves both databases as they were", needsPostgres,
   assert.deepEqual(await contentsOf(target.location), empty);
 
   const second = path.join(busy.folder, "second.sqlite");
-  backUp(busy.file, second);
+  await backUp(busy.file, second);
   await moveToPostgres(busy.file, target.location, ignoreProgress);
   await assert.rejects(moveToPostgres(second, target.location, ignoreProgress), /has users already/);
 });
