@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import { BUNDLED_LIST } from "../backend/places/bundled-list.mjs";
 import { plainWords } from "../rules/place-names.mjs";
 import { createAreas } from "./build-places/areas.mjs";
+import { createHindiSpeller } from "./build-places/hindi-names.mjs";
 import { readSources } from "./build-places/sources.mjs";
 import { buildTowns } from "./build-places/towns.mjs";
 import { buildVillages } from "./build-places/villages.mjs";
@@ -42,5 +43,9 @@ const sources = readSources(downloads);
 const areas = createAreas();
 const towns = buildTowns(sources, areas);
 const villages = buildVillages(sources.postOffices, towns, areas);
-writeFileSync(BUNDLED_LIST, [HEADER, ...toLines([...towns, ...villages]), ""].join("\n"));
+const places = [...towns, ...villages];
+// Last, so that these spellings have no say in which records count as one place.
+const inHindi = createHindiSpeller();
+for (const named of places.flatMap((place) => [place, place.district])) named.nameHi ??= inHindi(named.name);
+writeFileSync(BUNDLED_LIST, [HEADER, ...toLines(places), ""].join("\n"));
 console.log(`Wrote ${towns.length} towns and ${villages.length} villages and markets.`);

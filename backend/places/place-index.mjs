@@ -49,8 +49,7 @@ export function createPlaceIndex() {
     }
   }
 
-  function addName(place, name) {
-    const words = plainWords(name);
+  function addName(place, words) {
     addTerm(place, words, 0);
     for (let at = 1; at < words.length; at++) {
       if (words[at].length > 2 && !COMMON_ENDING.test(words[at])) addTerm(place, words.slice(at), LATER_WORD_COST);
@@ -59,8 +58,11 @@ export function createPlaceIndex() {
 
   return {
     add(place) {
-      addName(place, place.name);
-      if (place.nameHi) addName(place, place.nameHi);
+      const words = plainWords(place.name);
+      addName(place, words);
+      // Most Hindi names fold to the very letters of the English one, and need no terms of their own.
+      const hindiWords = place.nameHi ? plainWords(place.nameHi) : words;
+      if (hindiWords.join(" ") !== words.join(" ")) addName(place, hindiWords);
       for (const alias of place.aliases ?? []) addTerm(place, plainWords(alias), OTHER_NAME_COST);
       // Many markets are called just "Mandi", and known by their block.
       if (place.kind === "market" && place.block)
