@@ -16,8 +16,10 @@ async function getMigrations() {
   return Object.fromEntries(await Promise.all(files.map(load)));
 }
 
+export const migratorOf = (db) => new Migrator({ db, provider: { getMigrations } });
+
 async function migrate(db) {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await migratorOf(db).migrateToLatest();
   if (!error) return db;
   await db.destroy();
   throw error;

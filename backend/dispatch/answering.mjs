@@ -6,7 +6,7 @@ import { refusals as general } from "../http/refusals.mjs";
 import { iso } from "../http/schemas.mjs";
 import { assignDriver } from "./assignment.mjs";
 import { findProblem } from "./eligibility.mjs";
-import { passOver, withdrawOffer } from "./offer-store.mjs";
+import { passOver, whileOpen, withdrawOffer } from "./offer-store.mjs";
 import { offerToNextDriver } from "./offering.mjs";
 import { refusals } from "./refusals.mjs";
 
@@ -18,7 +18,7 @@ const findOpenOffers = prepared((db, arg) =>
     .select(["offers.id", "bookingId", "openUntil", "bookings.vehicleClass", "passengers", "paymentMethod"])
     .select(["pickupLat", "pickupLng", "pickupText", "dropLat", "dropLng", "dropText", "lastLat", "lastLng"])
     .select(["distanceKm", "fareEstimate", "scheduledAt"])
-    .where("offers.driverId", "=", arg("driverId"))
+    .where(whileOpen("driverId"), "=", arg("driverId"))
     .where("openUntil", ">", arg("now"))
 );
 
@@ -39,7 +39,7 @@ async function takeOffer(ctx, driverId, id) {
   const offer = await ctx.db.selectFrom("offers").selectAll().where("id", "=", id).executeTakeFirst();
   if (offer?.driverId !== driverId) throw general.not_found();
   const booking = await lockBooking(ctx, offer.bookingId);
-  return { booking, wasOpen: Boolean(await withdrawOffer(ctx, { id })) && ctx.now() < offer.openUntil };
+  return { booking, wasOpen: Boolean(await withdrawOffer(ctx, { id, driverId })) && ctx.now() < offer.openUntil };
 }
 
 export async function acceptOffer(ctx, driverId, offerId) {

@@ -4,7 +4,7 @@ import { MINUTE } from "../../rules/india-time.mjs";
 import { pickupOf } from "../bookings/store.mjs";
 import { prepared } from "../db/prepared.mjs";
 import { DRIVER_PROBLEMS, needsOf } from "./eligibility.mjs";
-import { hasOpenOffer } from "./offer-store.mjs";
+import { hasNoOpenOffer } from "./offer-store.mjs";
 
 export const OFFER_RADIUS_KM = 15;
 // Looking close by first keeps the search short in a town full of drivers.
@@ -48,7 +48,7 @@ const findFreeDrivers = prepared((db, arg) => {
     .where((eb) => eb.between("lastLat", arg("south"), arg("north")))
     .where((eb) => eb.between("lastLng", arg("west"), arg("east")))
     .where("lastSeenAt", ">", arg("seenAfter"))
-    .where((eb) => eb.not(hasOpenOffer("driverId", "drivers.userId")(eb)))
+    .where(hasNoOpenOffer("driverId", "drivers.userId"))
     .where((eb) => eb.and(Object.values(DRIVER_PROBLEMS).map((applies) => eb.not(applies(eb, needs)))))
     .where(({ not, exists, selectFrom }) =>
       not(

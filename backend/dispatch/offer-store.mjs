@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { newId } from "../db/ids.mjs";
 import { argsFor, prepared } from "../db/prepared.mjs";
 
@@ -12,23 +13,23 @@ const insertOffer = prepared((db) =>
 /** The new offer's id, or undefined when the booking or the driver already has an open one. */
 export const openOffer = async (ctx, offer) => (await insertOffer(ctx.db, { id: newId(), ...offer }))[0]?.id;
 
-/** Whether the `bookingId` or `driverId` named by `reference` has an open offer. */
-export const hasOpenOffer = (column, reference) => (eb) =>
-  eb.exists(
-    eb
-      .selectFrom("offers")
-      .select("offers.id")
-      .whereRef(`offers.${column}`, "=", reference)
-      .where("offers.openUntil", "is not", null)
-  );
+/** An offer's `column` while it is open, and null after. Open offers are indexed by this. */
+export const whileOpen = (column) =>
+  sql`cast(case when offers."openUntil" is not null then ${sql.ref(`offers.${column}`)} end as text)`;
 
-/** Closes the open offer that matches, and gives its booking's id. */
+/**
+ * That the `bookingId` or `driverId` named by `reference` has no open offer. Not `not exists`, which PostgreSQL may
+ * turn into a pass over every open offer for each row.
+ */
+export const hasNoOpenOffer = (column, reference) => (eb) =>
+  eb(eb.selectFrom("offers").select("offers.id").whereRef(whileOpen(column), "=", reference), "is", null);
+
+/** Closes the open offer that matches a `bookingId` or `driverId`, and any other columns given, and gives its booking's id. */
 export async function withdrawOffer(ctx, match) {
   const offer = await ctx.db
     .updateTable("offers")
     .set({ openUntil: null })
-    .where((eb) => eb.and(match))
-    .where("openUntil", "is not", null)
+    .where((eb) => eb.and(Object.entries(match).map(([column, value]) => eb(whileOpen(column), "=", value))))
     .returning("bookingId")
     .executeTakeFirst();
   return offer?.bookingId;

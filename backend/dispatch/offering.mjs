@@ -4,7 +4,7 @@ import { tellDriver, tellRider } from "../bookings/telling.mjs";
 import { forEachRow } from "../db/for-each-row.mjs";
 import { transact } from "../db/transact.mjs";
 import { chooseDriver } from "./nearest-driver.mjs";
-import { hasOpenOffer, openOffer } from "./offer-store.mjs";
+import { hasNoOpenOffer, openOffer } from "./offer-store.mjs";
 
 const isTakingOffers = (booking, now) =>
   needsDriver(booking) && booking.offersFrom <= now && now < booking.searchEndsAt;
@@ -38,7 +38,7 @@ export const selectAwaitingOffer = (ctx) =>
     .selectAll()
     .where("offersFrom", "<=", ctx.now())
     .where("searchEndsAt", ">", ctx.now())
-    .where((eb) => eb.not(hasOpenOffer("bookingId", "bookings.id")(eb)));
+    .where(hasNoOpenOffer("bookingId", "bookings.id"));
 
 export function offerWaitingBookings(ctx) {
   return forEachRow(selectAwaitingOffer(ctx), ["offersFrom", "id"], async (booking) => {
