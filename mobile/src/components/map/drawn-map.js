@@ -5,10 +5,9 @@ import { palette, space, tint } from "@/design/tokens";
 import { distance } from "@/locales/format";
 import { Text } from "../text";
 import { BADGE_SIZE, MarkerBadge } from "./marker-badge";
-import { placeLabels } from "./place-labels";
+import { isLabelAbove, LINE_HEIGHT, MARKER_WIDTH, placeTexts } from "./place-texts";
 import { project, scaleBar } from "./projection";
 
-const MARKER_WIDTH = 132;
 const GLIDE_MS = 900;
 // The grid hangs from a fixed point, so that it moves with the land when the map is dragged.
 const gridOrigin = (view) => ({ lat: Math.round(view.lat), lng: Math.round(view.lng) });
@@ -17,7 +16,7 @@ const gridOrigin = (view) => ({ lat: Math.round(view.lat), lng: Math.round(view.
 export function DrawnMap({ view, frame, markers, line, places, hasControls }) {
   const at = (point) => project(point, view, frame);
   const scale = scaleBar(view);
-  const labels = placeLabels(places, markers, view, frame, hasControls);
+  const { scaleBox, labels } = placeTexts({ places, markers, view, frame, hasControls });
   const [from, to] = line?.map(at) ?? [];
   return (
     <View aria-hidden style={styles.ground}>
@@ -38,12 +37,19 @@ export function DrawnMap({ view, frame, markers, line, places, hasControls }) {
         </MapText>
       ))}
       {markers.map((marker) => (
-        <Marker key={marker.kind} {...marker} {...at(marker)} labelAbove={marker.lat > view.lat} />
+        <Marker key={marker.kind} {...marker} {...at(marker)} labelAbove={isLabelAbove(marker, view)} />
       ))}
-      <View style={styles.scale}>
-        <View style={[styles.scaleBar, { width: scale.px }]} />
-        <MapText tone="muted">{distance(scale.km)}</MapText>
-      </View>
+      {scaleBox && <Scale {...scale} box={scaleBox} />}
+    </View>
+  );
+}
+
+function Scale({ km, px, box }) {
+  const side = box.left === 0 ? { left: space.block } : { right: space.block };
+  return (
+    <View style={[styles.scale, side, { top: box.top + space.tight }]}>
+      <View style={[styles.scaleBar, { width: px }]} />
+      <MapText tone="muted">{distance(km)}</MapText>
     </View>
   );
 }
@@ -89,8 +95,8 @@ const dottedLine = { stroke: palette.accent, strokeWidth: 3, strokeLinecap: "rou
 
 const styles = StyleSheet.create({
   ground: { position: "absolute", inset: 0, backgroundColor: palette.map, pointerEvents: "none", userSelect: "none" },
-  text: { fontSize: 13, lineHeight: 20 },
-  above: { position: "absolute", top: -20 },
+  text: { fontSize: 13, lineHeight: LINE_HEIGHT },
+  above: { position: "absolute", top: -LINE_HEIGHT },
   placed: { position: "absolute" },
   marker: {
     position: "absolute",
@@ -99,13 +105,6 @@ const styles = StyleSheet.create({
     width: MARKER_WIDTH,
     alignItems: "center"
   },
-  scale: {
-    position: "absolute",
-    left: space.block,
-    bottom: space.close,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6
-  },
+  scale: { position: "absolute", flexDirection: "row", alignItems: "center", gap: 6 },
   scaleBar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: palette.muted }
 });

@@ -14,8 +14,11 @@ export function MapFrame({ viewFor, markers, line, places, onMove, style, childr
   const [hasTiles, setHasTiles] = useState(false);
   const view = frame && viewFor(frame);
   const content = { view, frame, markers, line };
-  const measure = ({ nativeEvent: { layout } }) =>
-    layout.height > 0 && setFrame({ width: layout.width, height: layout.height });
+  // A hidden screen measures 0 in a browser, and the same as before when it is back.
+  function measure(event) {
+    const { width, height } = event.nativeEvent.layout;
+    if (height > 0 && (width !== frame?.width || height !== frame.height)) setFrame({ width, height });
+  }
   return (
     <View testID="map" onLayout={measure} style={[styles.frame, style]}>
       {view && <TileMap {...content} onLoaded={() => setHasTiles(true)} onMove={onMove} />}

@@ -1,0 +1,20 @@
+import { placeTexts } from "../place-texts";
+import { fitted } from "../projection";
+
+const FRAME = { width: 288, height: 150 };
+const MIDDLE = { lat: 26.6, lng: 81.36 };
+
+function scaleCorner(drop, frame = FRAME) {
+  const markers = [MIDDLE, drop].map((point) => ({ ...point, label: "Near Haidargarh" }));
+  const { scaleBox } = placeTexts({ places: [], markers, view: fitted(markers, frame), frame });
+  return scaleBox && `${scaleBox.top === 0 ? "top" : "bottom"} ${scaleBox.left === 0 ? "left" : "right"}`;
+}
+
+test("the scale leaves the corner where a marker's label is", () => {
+  expect(scaleCorner({ lat: 26.4, lng: 81.96 })).toBe("bottom left");
+  expect(scaleCorner({ lat: 26.4, lng: 80.76 })).toBe("bottom right");
+});
+
+test("a map with no free corner has no scale", () => {
+  expect(scaleCorner({ lat: 26.3, lng: 81.36 })).toBeUndefined();
+});
