@@ -37,6 +37,15 @@ async function precompress(file) {
   for (const [suffix, encode] of Object.entries(ENCODERS)) await fs.writeFile(`${file}.${suffix}`, await encode(bytes));
 }
 
+/** The app waits for its fonts, and would ask for them only once its script had come and run. */
+async function preloadFonts(output) {
+  const fonts = (await filesIn(output)).filter((file) => file.endsWith(".ttf"));
+  const addresses = fonts.map((file) => `/app/${path.relative(output, file).replaceAll(path.sep, "/")}`);
+  const links = addresses.map((address) => `<link rel="preload" as="font" href="${address}" crossorigin>`);
+  const page = path.join(output, "index.html");
+  await fs.writeFile(page, (await fs.readFile(page, "utf8")).replace("</head>", `${links.join("")}</head>`));
+}
+
 /** Exports the web app into `output`, compressed ahead of time, unless the build there is current. */
 export async function ensureWebBuild(output = path.join(MOBILE, "dist")) {
   const recordFile = path.join(output, "build.json");
@@ -49,6 +58,7 @@ export async function ensureWebBuild(output = path.join(MOBILE, "dist")) {
   await ensureInstalled(MOBILE);
   announce("Building the web app. The first time takes about two minutes.");
   await expo(["export", "--platform", "web", "--output-dir", output], { stdio: PROGRESS, env: PHONE_ONLY });
+  await preloadFonts(output);
   announce("Compressing it.");
   await Promise.all((await filesIn(output)).filter((file) => COMPRESSIBLE.test(file)).map(precompress));
   await fs.writeFile(recordFile, JSON.stringify({ fingerprint, origins }));
