@@ -173,7 +173,13 @@ test("location is explained before it is asked for, and a refusal leaves typing"
 
 test("the vehicle sheet pulls down to show more of the route", async ({ world, open }) => {
   const { page } = await openSetup({ world, open });
+  await expect(page.getByTestId("vehicle-panel")).toHaveCount(0);
+  await button(page, "Continue with Sedan").click();
+  await expect(button(page, "Book for ₹460")).toBeEnabled();
+  await button(page, "Back").click();
+  await expect(option(page, /^Large/)).toBeInViewport({ ratio: 1 });
   const map = page.getByTestId("map").filter({ visible: true }).last();
+  await expect(page.getByTestId("vehicle-panel")).toHaveCount(0);
   await option(page, /^Hatchback/).hover();
   const [card, before] = [await option(page, /^Hatchback/).boundingBox(), await map.boundingBox()];
   await page.mouse.move(180, card.y - 10);
@@ -182,4 +188,12 @@ test("the vehicle sheet pulls down to show more of the route", async ({ world, o
   await page.mouse.up();
   await expect.poll(async () => (await map.boundingBox()).height).toBeGreaterThan(before.height + 100);
   await snap(page, "sheet-lowered");
+});
+
+test("where the map has no room, the cards take all of it", async ({ world, open }) => {
+  const { page } = await openSetup({ world, open }, { viewport: { width: 320, height: 640 } });
+  await expect(page.getByTestId("vehicle-panel")).toHaveCount(0);
+  const [above, first] = [await option(page, "Now").boundingBox(), await option(page, /^Hatchback/).boundingBox()];
+  expect(first.y - (above.y + above.height)).toBeLessThan(40);
+  await expect(option(page, /^Large/)).toBeInViewport({ ratio: 1 });
 });

@@ -77,6 +77,23 @@ test("Check 5: offline retry, with a reload while waiting", async ({ world, open
   await expectBookedOnce(page, rider);
 });
 
+test("a rider books and pays when the sheets' code never comes", async ({ world, open }) => {
+  const before = (page) => page.route("**/parts-*.js", (route) => route.abort());
+  const { page, rider } = await openSetup({ world, open }, { before });
+  await expect(page.getByTestId("vehicle-panel")).toBeVisible();
+  await button(page, "Continue with Sedan").click();
+  await button(page, BOOK).click();
+  await expectBookedOnce(page, rider);
+
+  const trip = await world.trip("completed", { paymentMethod: "digital" });
+  const paying = await open(trip.rider, { path: `/rider/pay/${trip.booking.id}`, before });
+  await button(paying, "Pay ₹460").click();
+  await button(paying, /UPI app/).click();
+  await snap(paying, "pay-dialog");
+  await button(paying, /succeeds/).click();
+  await see(paying, "₹460 paid");
+});
+
 test("an instant booking that waited over 10 minutes is sent only on the rider's word", async ({ world, open }) => {
   const { page, rider } = await openConfirm({ world, open });
   await page.context().setOffline(true);

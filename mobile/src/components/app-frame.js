@@ -1,7 +1,5 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { StatusBar } from "expo-status-bar";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette } from "@/design/tokens";
 import { ConfirmHost } from "./confirm";
@@ -9,23 +7,23 @@ import { useDocumentLanguage } from "./document-language";
 import { DemoMark, OfflineBanner } from "./top-banners";
 import { ToastHost } from "./toast-host";
 
-/** What surrounds every screen: the status bar and keyboard's room, the banners, sheets, questions and toasts. */
+/** What surrounds every screen: the status bar and keyboard's room, the banners, questions and toasts. */
 export function AppFrame({ children }) {
   const insets = useSafeAreaInsets();
   useDocumentLanguage();
   return (
-    <GestureHandlerRootView style={styles.page}>
+    <View style={styles.page}>
       <StatusBar style="light" />
-      <BottomSheetModalProvider>
-        <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
-          <DemoMark />
-          <OfflineBanner />
-          {children}
-        </KeyboardAvoidingView>
-      </BottomSheetModalProvider>
+
+      <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+        <DemoMark />
+        <OfflineBanner />
+        {children}
+      </KeyboardAvoidingView>
+
       <ConfirmHost />
       <ToastHost />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,15 +1,16 @@
 import { LinearGradient } from "expo-linear-gradient";
 import CarTaxiFront from "lucide-react-native/icons/car-taxi-front";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { corner, fills, palette, size as sizes, tint } from "@/design/tokens";
 
-export function Icon({ icon: Glyph, tone = "secondary", size = sizes.icon, ...props }) {
+export const Icon = memo(function Icon({ icon: Glyph, tone = "secondary", size = sizes.icon, ...props }) {
   return (
     <View aria-hidden>
       <Glyph color={palette[tone]} size={size} {...props} />
     </View>
   );
-}
+});
 
 export function IconDisc({ icon, tone = "accent", size = sizes.disc }) {
   const look = { width: size, height: size, backgroundColor: tint(tone), borderColor: tint(tone, 0.32) };

@@ -7,8 +7,8 @@ import { corner, palette } from "@/design/tokens";
 import { useText } from "@/locales";
 import { imageSource } from "@/services/api";
 import { useConnection } from "@/state/connection";
+import { useGestureParts } from "./gestures";
 import { Icon } from "./icon";
-import { PhotoViewer } from "./photo-viewer";
 import { Touchable } from "./touchable";
 
 /** An upload, or a photo on the phone, over an `icon`. `small` loads a 240 px copy and fills the frame with it. */
@@ -61,6 +61,11 @@ export function ZoomablePhoto({ url, label, style, ...photo }) {
       )}
     </>
   );
+}
+
+function PhotoViewer(props) {
+  const parts = useGestureParts();
+  return parts && <parts.PhotoViewer {...props} />;
 }
 
 const styles = StyleSheet.create({

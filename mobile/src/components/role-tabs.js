@@ -3,13 +3,16 @@ import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corner, palette, size, space, tint } from "@/design/tokens";
+import { loadGestureParts } from "./gestures";
 import { Icon } from "./icon";
 import { AboveTabBar } from "./screen";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+import { useWhenSettled } from "./use-when-settled";
 
 /** A role's tabs under the floating bar. Each of `tabs` is `{ name, label, icon, count? }`, named after its route. */
 export function RoleTabs({ tabs }) {
+  useWhenSettled(loadGestureParts);
   return (
     <AboveTabBar value={true}>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} tabs={tabs} />} />

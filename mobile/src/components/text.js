@@ -8,13 +8,7 @@ export function Text({ size = "body", tone = "primary", bold = BOLD_SIZES.includ
     <NativeText
       maxFontSizeMultiplier={1.6}
       {...props}
-      style={[
-        styles[size],
-        bold ? styles.bold : styles.regular,
-        center && styles.center,
-        { color: palette[tone] },
-        style
-      ]}
+      style={[styles[size], bold ? styles.bold : styles.regular, center && styles.center, tones[tone], style]}
     />
   );
 }
@@ -22,6 +16,8 @@ export function Text({ size = "body", tone = "primary", bold = BOLD_SIZES.includ
 export function Heading({ size = "body", level = 2, ...props }) {
   return <Text role="heading" aria-level={level} size={size} bold {...props} />;
 }
+
+const tones = StyleSheet.create(Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])));
 
 const styles = StyleSheet.create({
   ...Object.fromEntries(

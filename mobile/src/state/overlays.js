@@ -10,10 +10,7 @@ export const overRead = (data, action, path) => actionTypes[action.type].overRea
 
 export const overBooking = (booking, action) => actionTypes[action.type].overBooking?.(booking, action) ?? booking;
 
-export function overlaidRead(data, actions, path) {
-  const touching = inEffect(actions).filter((action) => readsOf(action).includes(path));
-  return data === undefined ? data : touching.reduce((result, action) => overRead(result, action, path), data);
-}
+export const actionsOver = (path, actions) => inEffect(actions).filter((action) => readsOf(action).includes(path));
 
 export const isOverdue = (action, now) => Boolean(actionTypes[action.type].isOverdue?.(action, now));
 

@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { createActionQueue } from "@/services/action-queue.mjs";
 import { api } from "@/services/api";
@@ -12,7 +13,7 @@ import { storageFor } from "@/services/storage";
 import { actionTypes } from "./actions";
 import { cachedBooking, storeBooking } from "./booking-cache";
 import { notify, showError } from "./notify";
-import { overBooking, overRead, readsOf } from "./overlays";
+import { actionsOver, overBooking, overRead, readsOf } from "./overlays";
 import { refresh, setRead } from "./query-client";
 
 const REMEMBERED_OUTCOMES = 20;
@@ -115,6 +116,15 @@ export async function outcomeOf(id) {
 export function usePendingActions(type) {
   const actions = useQueue((stored) => stored.actions);
   return useMemo(() => (type ? actions.filter((action) => action.type === type) : actions), [actions, type]);
+}
+
+/** What was read from `path`, with unsent work laid over it. Work on anything else renders nothing again. */
+export function useOverlaid(path, data) {
+  const actions = useQueue(useShallow((stored) => actionsOver(path, stored.actions)));
+  return useMemo(
+    () => data && actions.reduce((result, action) => overRead(result, action, path), data),
+    [data, actions, path]
+  );
 }
 
 export const useUnsentCount = () => useQueue((stored) => stored.actions.length);

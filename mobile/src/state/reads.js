@@ -4,9 +4,8 @@ import { useMemo, useRef, useState } from "react";
 import { MINUTE } from "@rules/india-time.mjs";
 import { api } from "@/services/api";
 import { showError } from "./notify";
-import { overlaidRead } from "./overlays";
 import { getKeptRead, keepRead, pollMs, refresh } from "./query-client";
-import { usePendingActions } from "./queue";
+import { useOverlaid } from "./queue";
 import { useSession } from "./session";
 
 const useSignedIn = () => useSession((session) => Boolean(session.token));
@@ -32,8 +31,7 @@ export function useRead(path, { params, keep = false, poll, enabled = true, stal
     refetchInterval: (query) => intervalOf(poll, query.state.data),
     ...(staleMs !== undefined && { staleTime: staleMs })
   });
-  const actions = usePendingActions();
-  return { data: useMemo(() => overlaidRead(data, actions, path), [data, actions, path]), error, isLoading, refetch };
+  return { data: useOverlaid(path, data), error, isLoading, refetch };
 }
 
 export function usePagedList(path, { params, poll, enabled = true } = {}) {

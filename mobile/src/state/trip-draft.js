@@ -1,16 +1,15 @@
 // The trip that the rider is putting together. It is kept on the phone, so a closed app or a reload loses none of it.
 import { useState } from "react";
 import { estimateFares } from "@rules/fare.mjs";
-import { HOUR, SECOND } from "@rules/india-time.mjs";
+import { HOUR, isNight } from "@rules/india-time.mjs";
 import { serverNow } from "@/services/clock";
 import { bookRide } from "./bookings";
 import { getKept, keepCopy, useKept } from "./kept";
 import { useFares } from "./reads";
-import { useAtServerTime, useServerNow } from "./use-server-now";
+import { useAtServerTime } from "./use-server-now";
 
 const BLANK_DRAFT = { vehicleClass: "sedan", passengers: 1, paymentMethod: "cash", note: "" };
 const CHOSEN_PICKUP_LASTS = HOUR;
-const REPRICE_EVERY = 5 * SECOND;
 
 export const useTripDraft = () => useKept("tripDraft", BLANK_DRAFT)[0];
 
@@ -50,14 +49,14 @@ function estimateOf(table, { pickup, drop, scheduledAt, vehicleClass }, now) {
 /** Prices a trip on the phone, from the kept fare table. `chosen` and `rule` are those of the trip's own class. */
 export function useEstimate(trip) {
   const fares = useFares();
-  const now = useServerNow(REPRICE_EVERY);
-  return { fares, now, ...estimateOf(fares.data, trip, now) };
+  // The time changes a fare only where day turns to night, or back.
+  useAtServerTime(isNight);
+  return { fares, ...estimateOf(fares.data, trip, serverNow()) };
 }
 
 /** The same, at the prices of the moment that the screen opened, so that a fare never changes under the finger. */
 export function useHeldEstimate(trip) {
   const fares = useFares();
-  const now = useServerNow(REPRICE_EVERY);
-  const [held] = useState({ table: fares.data, now });
-  return { fares, now, ...estimateOf(held.table, trip, held.now) };
+  const [held] = useState(() => ({ table: fares.data, now: serverNow() }));
+  return { fares, ...estimateOf(held.table, trip, held.now) };
 }

@@ -7,6 +7,10 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+// Jest has no `import()`.
+jest.mock("@/components/gestures/import-parts", () => ({
+  importParts: async () => require("@/components/gestures/parts")
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
 jest.mock("expo-network", () => ({

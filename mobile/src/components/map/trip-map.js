@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { shortPlace } from "@/locales/format";
 import { usePlacesAround } from "@/state/places-around";
 import { MapFrame } from "./map-frame";
@@ -7,7 +7,7 @@ import { fitted } from "./projection";
 const isPosition = (point) => Number.isFinite(point?.lat);
 
 /** Shows whichever of `pickup`, `drop` and `driver` are given, with a line from the car to where it is going. */
-export function TripMap({ pickup, drop, driver, style, children }) {
+export const TripMap = memo(function TripMap({ pickup, drop, driver, style, children }) {
   const markers = Object.entries({ pickup, drop, driver })
     .filter(([, point]) => isPosition(point))
     .map(([kind, { lat, lng, text }]) => ({ kind, lat, lng, label: text && shortPlace({ text }) }));
@@ -31,4 +31,4 @@ export function TripMap({ pickup, drop, driver, style, children }) {
       {children}
     </MapFrame>
   );
-}
+});

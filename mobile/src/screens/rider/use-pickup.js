@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+import { useLanguage } from "@/locales";
 import { fromPoint } from "@/screens/place-picker/place-text";
 import { useHere } from "@/state/here";
 import { useNearbyPlaces } from "@/state/places";
@@ -11,7 +13,10 @@ export function usePickup() {
   const places = usePlacesAround(here);
   // Keeps the places around the rider on the phone, for booking with no network.
   useNearbyPlaces(here ?? chosen);
-  return { pickup: chosen ?? (here && fromPoint(here, places)), isLocating };
+  const language = useLanguage();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the text is in the current language
+  const located = useMemo(() => here && fromPoint(here, places), [here, places, language]);
+  return { pickup: chosen ?? located, isLocating };
 }
 
 /** The draft, starting from `usePickup` until the rider gives it a pickup of its own. */

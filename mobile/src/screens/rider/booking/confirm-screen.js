@@ -1,7 +1,7 @@
-import { Redirect, router, useIsFocused } from "expo-router";
+import { Redirect, useIsFocused } from "expo-router";
 import Banknote from "lucide-react-native/icons/banknote";
 import QrCode from "lucide-react-native/icons/qr-code";
-import { useEffect, useState } from "react";
+import { memo, useState } from "react";
 import { CANCEL_FEE } from "@rules/cancellation.mjs";
 import { FREE_WAITING } from "@rules/final-fare.mjs";
 import { MINUTE } from "@rules/india-time.mjs";
@@ -16,53 +16,38 @@ import { Stepper } from "@/components/stepper";
 import { Text } from "@/components/text";
 import { Choice } from "@/components/tile";
 import { TripEnds } from "@/components/trip-ends";
+import { useWhenSettled } from "@/components/use-when-settled";
 import { space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { rupees, timeInWords } from "@/locales/format";
-import { outcomeOf } from "@/state/queue";
-import { useWrite } from "@/state/reads";
-import { bookTrip, changeDraft, choosePickup, clearDraft, useHeldEstimate, useTripDraft } from "@/state/trip-draft";
-import { showNewTrip } from "../navigation";
+import { changeDraft, useHeldEstimate, useTripDraft } from "@/state/trip-draft";
+import { BookButton } from "./book-button";
 import { FareLines } from "./fare-lines";
 import { PassengerFields } from "./passenger-fields";
-import { chosenTimeProblem } from "./pickup-times";
+import { useChosenTimeProblem } from "./pickup-times";
 
-const DOUBLE_TAP_MS = 500;
-
-// Book appears exactly where Continue was, so the second half of a double tap would call a car.
-function useIsPastDoubleTap() {
-  const [isPast, setPast] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setPast, DOUBLE_TAP_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
-  return isPast;
-}
+// The router would first run this module, and all that it imports, after the tap on Book.
+const prepareTripScreen = () => require("../trip/trip-screen");
 
 export function ConfirmScreen() {
-  const t = useText();
   const draft = useTripDraft();
   // The screen keeps showing the trip while it leaves, though the draft is gone by then.
   const [booked, setBooked] = useState(null);
-  const trip = booked ?? draft;
-  const { fares, now, distanceKm, options, chosen, rule } = useHeldEstimate(trip);
-  const canBook = useIsPastDoubleTap();
-  const isFocused = useIsFocused();
+  useWhenSettled(prepareTripScreen);
+  return <TripTerms trip={booked ?? draft} onBooked={setBooked} />;
+}
 
-  const booking = useWrite(async () => {
-    const id = await bookTrip(trip, { fareEstimate: chosen.fareEstimate, distanceKm });
-    const isListed = trip.scheduledAt && !(await outcomeOf(id)).refusal;
-    setBooked(trip);
-    clearDraft();
-    choosePickup(undefined);
-    if (isListed) router.dismissTo("/rider/trips");
-    else showNewTrip(id);
-  });
+function HomeIfInFront() {
+  return useIsFocused() && <Redirect href="/rider" />;
+}
 
-  if (!chosen) return isFocused && <Redirect href="/rider" />;
+const TripTerms = memo(function TripTerms({ trip, onBooked }) {
+  const t = useText();
+  const { fares, distanceKm, options, chosen, rule } = useHeldEstimate(trip);
+  const timeProblem = useChosenTimeProblem(trip.scheduledAt);
+  if (!chosen) return <HomeIfInFront />;
 
   const vehicle = t(`common.vehicle.${trip.vehicleClass}`);
-  const timeProblem = chosenTimeProblem(trip.scheduledAt, now);
   const bigger = trip.passengers > chosen.seats && options.find((option) => option.seats >= trip.passengers);
 
   return (
@@ -87,13 +72,7 @@ export function ConfirmScreen() {
             />
           </Notice>
         ) : (
-          <Button
-            label={t("rider.confirm.book", { fare: rupees(chosen.fareEstimate) })}
-            disabled={!canBook}
-            dimWhenDisabled={canBook}
-            busy={booking.busy || Boolean(booked)}
-            onPress={() => booking.run()}
-          />
+          <BookButton trip={trip} fareEstimate={chosen.fareEstimate} distanceKm={distanceKm} onBooked={onBooked} />
         )
       }
     >
@@ -138,4 +117,4 @@ export function ConfirmScreen() {
       </Text>
     </Screen>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { IconButton } from "@/components/button";
 import { Card } from "@/components/card";
@@ -12,7 +13,7 @@ import { changeDraft } from "@/state/trip-draft";
 
 export const chooseEnd = (end) => router.navigate(`/rider/place?end=${end}`);
 
-export function EndsEditor({ pickup, drop }) {
+export const EndsEditor = memo(function EndsEditor({ pickup, drop }) {
   const t = useText();
   return (
     <Card style={styles.card}>
@@ -31,7 +32,7 @@ export function EndsEditor({ pickup, drop }) {
       </Row>
     </Card>
   );
-}
+});
 
 function EndButton({ end, place }) {
   const t = useText();

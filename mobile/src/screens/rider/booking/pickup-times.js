@@ -1,5 +1,6 @@
 import { DAY, HOUR, indiaDayStart, MINUTE } from "@rules/india-time.mjs";
 import { CONFIRM_GRACE, scheduleProblem } from "@rules/schedule.mjs";
+import { useAtServerTime } from "@/state/use-server-now";
 
 const TIDY_STEP = 5 * MINUTE;
 const MORNING = 6 * HOUR;
@@ -18,3 +19,5 @@ export const pickedTimeProblem = (time, now) => scheduleProblem(time, Math.floor
 
 /** A time already chosen stays good for as long as the server would take it. */
 export const chosenTimeProblem = (time, now) => (time ? scheduleProblem(time, now, CONFIRM_GRACE) : null);
+
+export const useChosenTimeProblem = (time) => useAtServerTime((now) => chosenTimeProblem(time, now));

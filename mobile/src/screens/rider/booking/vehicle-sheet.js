@@ -1,85 +1,82 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import Bus from "lucide-react-native/icons/bus";
-import Car from "lucide-react-native/icons/car";
-import CarFront from "lucide-react-native/icons/car-front";
-import Van from "lucide-react-native/icons/van";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { IconDisc } from "@/components/icon";
-import { Column } from "@/components/layout";
+import { useDeferredValue, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useGestureParts } from "@/components/gestures";
 import { TripMap } from "@/components/map/trip-map";
-import { sheetLook } from "@/components/sheet";
-import { Text } from "@/components/text";
-import { Tile } from "@/components/tile";
+import { HANDLE_HEIGHT, SheetGround } from "@/components/sheet-look";
 import { space } from "@/design/tokens";
-import { useText } from "@/locales";
-import { rupees } from "@/locales/format";
-import { changeDraft } from "@/state/trip-draft";
+import { VehicleCards } from "./vehicle-cards";
 
-const ICONS = { hatchback: CarFront, sedan: Car, suv: Van, large: Bus };
-const HANDLE_HEIGHT = 20;
 const LOWERED_HEIGHT = 84;
-const SMALLEST_MAP = 110;
+const SMALLEST_MAP = 100;
+// The library never moves a sheet to position 0, so one as tall as its room would stay out of sight.
+const TOP_GAP = 1;
 
-/** The four vehicle cards, on a sheet that can be pulled down to see more of the route. */
+/**
+ * The four vehicle cards, on a sheet that can be pulled down to see more of the route. Starting that sheet takes
+ * longer than all the rest of the screen, so the cards show first on a fixed panel and move over when it is in place.
+ */
 export function VehicleSheet({ trip, options }) {
-  const t = useText();
   const [room, setRoom] = useState(0);
+  const [isHidden, setHidden] = useState(false);
   const [cardsHeight, setCardsHeight] = useState(0);
-  const [isLowered, setLowered] = useState(false);
-  const raisedHeight = Math.max(LOWERED_HEIGHT + 1, Math.min(room, cardsHeight + HANDLE_HEIGHT));
-  const mapHeight = room - (isLowered ? LOWERED_HEIGHT : raisedHeight) - space.close;
+  // Where the sheet rests: "raised", "lowered", or null until it is in place.
+  const [rest, setRest] = useState(null);
+  // Cards that have been touched stay on the panel: moving them would lose the tap, the scroll or the focus.
+  const [isPanelTouched, setPanelTouched] = useState(false);
+
+  const isMeasured = room > 0 && cardsHeight > 0;
+  const mapOver = (sheetHeight) => room - sheetHeight - space.close;
+  const takesAllRoom = isMeasured && mapOver(cardsHeight + HANDLE_HEIGHT) < SMALLEST_MAP;
+  const raisedHeight = takesAllRoom ? room - TOP_GAP : cardsHeight + HANDLE_HEIGHT;
+
+  const parts = useGestureParts();
+  const canShowMap = isMeasured && mapOver(LOWERED_HEIGHT) >= SMALLEST_MAP;
+  const hasSheet = useDeferredValue(Boolean(parts) && canShowMap) && !isHidden && !isPanelTouched;
+  if (rest && !hasSheet) setRest(null);
+  const mapHeight = mapOver(rest === "lowered" ? LOWERED_HEIGHT : raisedHeight);
+
+  // In a browser a screen behind another measures 0, and a sheet that has seen that comes back lowered.
+  function measureRoom({ nativeEvent: { layout } }) {
+    setHidden(layout.height === 0);
+    if (layout.height > 0) setRoom(layout.height);
+    else setPanelTouched(false);
+  }
+
+  function measureCards({ nativeEvent: { layout } }) {
+    if (layout.height > 0 && !takesAllRoom) setCardsHeight(layout.height);
+  }
+
+  const cards = (
+    <VehicleCards
+      trip={trip}
+      options={options}
+      minHeight={takesAllRoom ? raisedHeight - HANDLE_HEIGHT : undefined}
+      onLayout={measureCards}
+    />
+  );
   return (
-    <View
-      style={styles.room}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setRoom(nativeEvent.layout.height)}
-    >
-      {cardsHeight > 0 && mapHeight >= SMALLEST_MAP && (
+    <View style={styles.room} onLayout={measureRoom}>
+      {isMeasured && mapHeight >= SMALLEST_MAP && (
         <View style={[styles.map, { height: mapHeight }]}>
           <TripMap pickup={trip.pickup} drop={trip.drop} style={styles.fitted} />
         </View>
       )}
-      <BottomSheet
-        {...sheetLook}
-        index={1}
-        snapPoints={[LOWERED_HEIGHT, raisedHeight]}
-        enableDynamicSizing={false}
-        animateOnMount={false}
-        onChange={(index) => setLowered(index === 0)}
-      >
-        <BottomSheetScrollView showsVerticalScrollIndicator={false}>
-          <Column
-            role="radiogroup"
-            aria-label={t("rider.setup.vehicles")}
-            gap={6}
-            style={styles.cards}
-            onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setCardsHeight(nativeEvent.layout.height)}
-          >
-            {options.map((option) => (
-              <VehicleCard key={option.vehicleClass} {...option} trip={trip} />
-            ))}
-          </Column>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      {hasSheet && (
+        <parts.LowerableSheet heights={[LOWERED_HEIGHT, raisedHeight]} onRest={setRest}>
+          {rest && cards}
+        </parts.LowerableSheet>
+      )}
+      {!rest && <Panel onTouched={() => setPanelTouched(true)}>{cards}</Panel>}
     </View>
   );
 }
 
-function VehicleCard({ vehicleClass, seats, fareEstimate, trip: { passengers, vehicleClass: chosenClass } }) {
-  const t = useText();
-  const selected = vehicleClass === chosenClass;
-  const isTooSmall = seats < passengers;
+function Panel({ onTouched, children }) {
   return (
-    <Tile
-      left={<IconDisc icon={ICONS[vehicleClass]} tone={selected ? "accent" : "violet"} size={40} />}
-      title={t(`common.vehicle.${vehicleClass}`)}
-      subtitle={isTooSmall ? t("rider.setup.tooSmall", { seats, passengers }) : t("common.seats", { count: seats })}
-      right={<Text size="title">{rupees(fareEstimate)}</Text>}
-      selected={selected}
-      disabled={isTooSmall}
-      onPress={() => changeDraft({ vehicleClass })}
-      style={styles.card}
-    />
+    <View testID="vehicle-panel" onTouchStart={onTouched} onFocus={onTouched} style={styles.panel}>
+      <SheetGround style={StyleSheet.absoluteFill} />
+      <ScrollView showsVerticalScrollIndicator={false}>{children}</ScrollView>
+    </View>
   );
 }
 
@@ -87,6 +84,5 @@ const styles = StyleSheet.create({
   room: { flex: 1, marginHorizontal: -space.gutter, overflow: "hidden" },
   map: { marginHorizontal: space.gutter },
   fitted: { minHeight: 0 },
-  cards: { paddingHorizontal: space.gutter, paddingBottom: space.tight },
-  card: { paddingVertical: space.tight }
+  panel: { position: "absolute", left: 0, right: 0, bottom: 0, maxHeight: "100%", paddingTop: HANDLE_HEIGHT }
 });

@@ -6,6 +6,7 @@ import { Icon, IconDisc } from "@/components/icon";
 import { Column, Row } from "@/components/layout";
 import { Pill } from "@/components/pill";
 import { FIXED_PLACES, savedPlaceIcon, savedPlaceName } from "@/components/saved-place-looks";
+import { StillWhenHidden } from "@/components/still-when-hidden";
 import { Heading, Text } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { space } from "@/design/tokens";
@@ -33,21 +34,23 @@ export function Destinations() {
     ...recent.map((drop) => ({ key: drop.text, label: shortPlace(drop), icon: History, drop }))
   ];
   return (
-    <Column gap={space.close}>
-      <Heading>{t("rider.home.saved")}</Heading>
-      <Row even>
-        {FIXED_PLACES.map((label) => (
-          <FixedPlace key={label} label={label} place={saved.find((place) => place.label === label)} />
-        ))}
-      </Row>
-      {others.length > 0 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.others}>
-          {others.map(({ key, drop, ...look }) => (
-            <Pill key={key} tone="violet" {...look} onPress={() => planTrip({ drop })} />
+    <StillWhenHidden>
+      <Column gap={space.close}>
+        <Heading>{t("rider.home.saved")}</Heading>
+        <Row even>
+          {FIXED_PLACES.map((label) => (
+            <FixedPlace key={label} label={label} place={saved.find((place) => place.label === label)} />
           ))}
-        </ScrollView>
-      )}
-    </Column>
+        </Row>
+        {others.length > 0 && (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.others}>
+            {others.map(({ key, drop, ...look }) => (
+              <Pill key={key} tone="violet" {...look} onPress={() => planTrip({ drop })} />
+            ))}
+          </ScrollView>
+        )}
+      </Column>
+    </StillWhenHidden>
   );
 }
 

@@ -28,48 +28,11 @@ const typePickup = () => router.navigate("/rider/pickup");
 export function PickupMap() {
   const t = useText();
   const { pickup, isLocating } = usePickup();
-  // Offered, never assumed: the rider may still be where that trip ended.
-  const lastPickup = useKnownBookings()[0]?.pickup;
   const locate = useLocate(() => choosePickup(undefined));
   const problem = locate.error && t(`rider.place.gpsProblem.${locate.error.code}`);
   useFocusEffect(useCallback(() => void refreshHere(), []));
 
-  if (!pickup) {
-    return (
-      <Card gap={space.close} style={styles.asking}>
-        {!lastPickup && (
-          <Row style={styles.middle}>
-            <IconDisc {...END_LOOKS.pickup} size={56} />
-          </Row>
-        )}
-        <Text center size="title">
-          {t("rider.whereFrom")}
-        </Text>
-        {lastPickup && (
-          <Tile
-            icon={History}
-            tone="good"
-            title={shortPlace(lastPickup)}
-            subtitle={t("rider.home.lastPickup")}
-            onPress={() => choosePickup(lastPickup)}
-          />
-        )}
-        {Boolean(problem) && (
-          <Text center role="alert" size="small" tone="caution">
-            {problem}
-          </Text>
-        )}
-        <Button
-          kind="secondary"
-          icon={LocateFixed}
-          label={t(isLocating || locate.busy ? "rider.place.locating" : "rider.place.useGps")}
-          busy={isLocating || locate.busy}
-          onPress={() => locate.run()}
-        />
-        <Button kind="quiet" icon={Pencil} label={t("rider.home.typePickup")} onPress={typePickup} />
-      </Card>
-    );
-  }
+  if (!pickup) return <AskForPickup isLocating={isLocating || locate.busy} problem={problem} onLocate={locate.run} />;
 
   return (
     <TripMap pickup={pickup} style={styles.map}>
@@ -94,6 +57,46 @@ export function PickupMap() {
         </Text>
       )}
     </TripMap>
+  );
+}
+
+function AskForPickup({ isLocating, problem, onLocate }) {
+  const t = useText();
+  // Offered, never assumed: the rider may still be where that trip ended.
+  const lastPickup = useKnownBookings()[0]?.pickup;
+  return (
+    <Card gap={space.close} style={styles.asking}>
+      {!lastPickup && (
+        <Row style={styles.middle}>
+          <IconDisc {...END_LOOKS.pickup} size={56} />
+        </Row>
+      )}
+      <Text center size="title">
+        {t("rider.whereFrom")}
+      </Text>
+      {lastPickup && (
+        <Tile
+          icon={History}
+          tone="good"
+          title={shortPlace(lastPickup)}
+          subtitle={t("rider.home.lastPickup")}
+          onPress={() => choosePickup(lastPickup)}
+        />
+      )}
+      {Boolean(problem) && (
+        <Text center role="alert" size="small" tone="caution">
+          {problem}
+        </Text>
+      )}
+      <Button
+        kind="secondary"
+        icon={LocateFixed}
+        label={t(isLocating ? "rider.place.locating" : "rider.place.useGps")}
+        busy={isLocating}
+        onPress={() => onLocate()}
+      />
+      <Button kind="quiet" icon={Pencil} label={t("rider.home.typePickup")} onPress={typePickup} />
+    </Card>
   );
 }
 

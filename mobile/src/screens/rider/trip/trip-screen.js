@@ -1,6 +1,7 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
 import Route from "lucide-react-native/icons/route";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { isActive } from "@rules/booking-states.mjs";
 import { Awaiting, Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
@@ -38,9 +39,17 @@ export function TripScreen() {
   }, [booking, isLive]);
 
   if (!booking || booking.replacedById) return <Missing {...read} />;
-  const View = booking.status === "assigned" && !isLive ? UpcomingTrip : VIEWS[booking.status];
-  return <View booking={booking} />;
+  return <TripView booking={booking} isLive={isLive} />;
 }
+
+// Each step of the queue makes an unsent booking anew, mostly with nothing changed in it.
+const TripView = memo(
+  function TripView({ booking, isLive }) {
+    const View = booking.status === "assigned" && !isLive ? UpcomingTrip : VIEWS[booking.status];
+    return <View booking={booking} />;
+  },
+  (before, after) => replaceEqualDeep(before, after) === before
+);
 
 function usePayWhenItEnds({ id, status } = {}) {
   const isFocused = useIsFocused();

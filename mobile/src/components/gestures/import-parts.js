@@ -1,0 +1,1 @@
+export const importParts = () => import("./parts");
