@@ -3,7 +3,7 @@ import { straightKm } from "../../rules/distance.mjs";
 import { phoneticKey } from "../../rules/place-names.mjs";
 import { newId } from "../db/ids.mjs";
 import { loadBundledList } from "./bundled-list.mjs";
-import { SAME_PLACE_KM } from "./names.mjs";
+import { isCalled, SAME_PLACE_KM } from "./names.mjs";
 import { readPlaceFile } from "./place-file.mjs";
 import { placeOfRow } from "./place-row.mjs";
 import { appendPlaces, lockPlaces, rowsAfter } from "./store.mjs";
@@ -61,7 +61,7 @@ function prepare(row, kind, bundledIndex) {
   if (problem) return { line: row.line, problem };
   const key = phoneticKey(place.name);
   const neighbours = bundledIndex.nearest(place, { limit: Infinity, withinKm: SAME_PLACE_KM });
-  const isBundled = neighbours.some((other) => phoneticKey(other.name) === key);
+  const isBundled = neighbours.some((other) => isCalled(other, key));
   return { line: row.line, place: { id: newId(), ...place }, key, isBundled };
 }
 

@@ -4,7 +4,7 @@ import { newId } from "../db/ids.mjs";
 import { refusals as general } from "../http/refusals.mjs";
 import { bundledIdOf } from "./bundled-list.mjs";
 import { showPlace } from "./directory.mjs";
-import { cleanName, SAME_PLACE_KM } from "./names.mjs";
+import { cleanName, isCalled, SAME_PLACE_KM } from "./names.mjs";
 import { refusals } from "./refusals.mjs";
 import { appendPlaces, lockPlaces, pageOfPlaces, supersede } from "./store.mjs";
 
@@ -46,7 +46,7 @@ async function save(ctx, id, body, earlier) {
   const place = columnsOf(body);
   const key = phoneticKey(place.name);
   const neighbours = await ctx.places.around(place, { limit: Infinity, withinKm: SAME_PLACE_KM });
-  const twins = neighbours.filter((other) => phoneticKey(other.name) === key);
+  const twins = neighbours.filter((other) => isCalled(other, key));
   // Two that were listed side by side already can still be corrected.
   if (twins.length > 0 && !twins.includes(earlier)) throw refusals.place_exists({ field: "name" });
 

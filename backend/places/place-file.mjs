@@ -23,6 +23,8 @@ const foldHeader = (header) =>
   header
     .normalize("NFC")
     .toLowerCase()
+    // गाँव is as often written गांव.
+    .replaceAll("\u0901", "\u0902")
     .replace(/[^\p{L}\p{M}\d]/gu, "");
 
 function columnsIn(cells) {

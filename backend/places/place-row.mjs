@@ -63,7 +63,7 @@ export function placeOfRow({ cells, overflows }, defaultKind) {
   const problem = positionProblem(cells, position);
   if (problem) return { problem };
 
-  const kind = cells.kind ? KINDS.get(phoneticKey(cells.kind)) : (defaultKind ?? kindFromName(name));
+  const kind = cells.kind ? KINDS.get(phoneticKey(cleanName(cells.kind))) : (defaultKind ?? kindFromName(name));
   if (!kind) return { problem: `the kind ${quote(cells.kind)} is not one of ${PLACE_KINDS.join(", ")}` };
 
   // These two only help the search, so a cell such as "NA" does not cost the row.

@@ -55,6 +55,11 @@ test("a file reads the same however a spreadsheet saved it", async () => {
     "other order": eachLine((cells) => cells.toReversed()),
     "quotes and padding": eachLine((cells) => cells.map((cell) => ` " ${cell} " `)),
     "other headers": CLEAN.replace(/.+/, "Village Name,TEHSIL,ज़िला,State,आबादी,Latitude (°N),Longitude (°E)"),
+    "the other nasal mark in a header": CLEAN.replace("name", "गांव"),
+    "terminal colours": CLEAN.replace("Mandi", "\u001b[32mMandi\u001b[0m"),
+    "a kind in full-width letters": CLEAN.replace("name,", "kind,name,")
+      .replace("\nMandi", "\nｍａｒｋｅｔ,Mandi")
+      .replace("\nकुर्मी", "\n,कुर्मी"),
     "grouped digits": CLEAN.replace("1200", '"1,200"')
   };
   for (const [name, content] of Object.entries(variants)) assert.deepEqual(await placesIn(content), expected, name);
@@ -104,6 +109,14 @@ test("each skipped row is reported with its line and cause", async (t) => {
   ]);
   await world.advance(0);
   assert.equal((await world.ctx.places.nearest({ lat: 26.95, lng: 81.21 }))[0].district, "Barabanki");
+});
+
+test("a bundled place is already listed under its Hindi name too", async (t) => {
+  const world = await startWorld(t);
+  const [{ name, nameHi, lat, lng }] = await world.ctx.places.search({ q: "Mhow, Indore" });
+  assert.deepEqual([name, nameHi], ["Mhow", "महू"]);
+  const [skipped] = await run(world, `नाम,lat,lng\nमहू,${lat},${lng}`);
+  assert.equal(skipped, "Skipped line 2: महू is already listed there.");
 });
 
 test("nothing is added twice, by imports at the same time or after a correction", async (t) => {
