@@ -197,3 +197,38 @@ test("where the map has no room, the cards take all of it", async ({ world, open
   expect(first.y - (above.y + above.height)).toBeLessThan(40);
   await expect(option(page, /^Large/)).toBeInViewport({ ratio: 1 });
 });
+
+test("the payment sheet closes on a pull down or a tap above it, and takes a payment", async ({ world, open }) => {
+  const { rider, booking } = await world.trip("completed", { paymentMethod: "digital" });
+  const page = await open(rider, { path: `/rider/pay/${booking.id}` });
+  // Until the sheets' script has come and run, a dialog would open instead.
+  await page.waitForFunction(
+    () =>
+      performance.getEntries().some(({ name }) => name.includes("/parts-")) &&
+      !document.querySelector('script[src*="/parts-"]')
+  );
+  const sheet = page.getByRole("dialog");
+  async function openSheet() {
+    await expect(sheet).toHaveCount(0);
+    await button(page, "Pay ₹460").click();
+    await expect(sheet).toBeInViewport({ ratio: 0.99 });
+    await button(page, /UPI app/).hover();
+  }
+
+  await openSheet();
+  await snap(page, "pay-bottom-sheet");
+  const { y } = await sheet.boundingBox();
+  await page.mouse.move(180, y - 10);
+  await page.mouse.down();
+  await page.mouse.move(180, 710, { steps: 10 });
+  await page.mouse.up();
+
+  await openSheet();
+  await page.mouse.click(180, 100);
+
+  await openSheet();
+  await button(page, /UPI app/).click();
+  await button(page, "Payment succeeds").click();
+  await see(page, "₹460 paid");
+  await expect(sheet).toHaveCount(0);
+});

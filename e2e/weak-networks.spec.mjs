@@ -78,6 +78,7 @@ test("Check 5: offline retry, with a reload while waiting", async ({ world, open
 });
 
 test("a rider books and pays when the sheets' code never comes", async ({ world, open }) => {
+  const trip = await world.trip("completed", { paymentMethod: "digital" });
   const before = (page) => page.route("**/parts-*.js", (route) => route.abort());
   const { page, rider } = await openSetup({ world, open }, { before });
   await expect(page.getByTestId("vehicle-panel")).toBeVisible();
@@ -85,7 +86,6 @@ test("a rider books and pays when the sheets' code never comes", async ({ world,
   await button(page, BOOK).click();
   await expectBookedOnce(page, rider);
 
-  const trip = await world.trip("completed", { paymentMethod: "digital" });
   const paying = await open(trip.rider, { path: `/rider/pay/${trip.booking.id}`, before });
   await button(paying, "Pay ₹460").click();
   await button(paying, /UPI app/).click();

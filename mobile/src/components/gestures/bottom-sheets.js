@@ -7,7 +7,6 @@ import { palette, size, space } from "@/design/tokens";
 import { SheetGround, SheetHandle } from "../sheet-look";
 
 const [LOWERED, RAISED] = [0, 1];
-const NEARLY_RAISED = 0.99;
 
 /** Fills its parent. The library's own parts would announce themselves, in English, as sliders. */
 function SheetOverParent({ children, ...props }) {
@@ -27,11 +26,16 @@ function SheetOverParent({ children, ...props }) {
   );
 }
 
-/** Rests at one of two `heights`, starting at the greater. `onRest` hears "raised", some frames later, or "lowered". */
-export function LowerableSheet({ heights, onRest, children }) {
-  const index = useSharedValue(-1);
+/**
+ * Rests at one of two `heights` in a parent of height `room`, starting at the greater, which takes some frames.
+ * `onRest` hears "raised" or "lowered".
+ */
+export function LowerableSheet({ room, heights, onRest, children }) {
+  const raisedTop = room - heights[RAISED];
+  // Not the library's index, which can say "raised" while the sheet is still on its way.
+  const top = useSharedValue(room);
   useAnimatedReaction(
-    () => index.get() > NEARLY_RAISED,
+    () => top.get() < raisedTop + 1,
     (isRaised, wasRaised) => {
       if (isRaised && !wasRaised) scheduleOnRN(onRest, "raised");
     }
@@ -39,7 +43,7 @@ export function LowerableSheet({ heights, onRest, children }) {
   return (
     <SheetOverParent
       index={RAISED}
-      animatedIndex={index}
+      animatedPosition={top}
       snapPoints={heights}
       enableDynamicSizing={false}
       animateOnMount={false}

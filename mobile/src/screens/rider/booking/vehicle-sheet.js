@@ -62,7 +62,7 @@ export function VehicleSheet({ trip, options }) {
         </View>
       )}
       {hasSheet && (
-        <parts.LowerableSheet heights={[LOWERED_HEIGHT, raisedHeight]} onRest={setRest}>
+        <parts.LowerableSheet room={room} heights={[LOWERED_HEIGHT, raisedHeight]} onRest={setRest}>
           {rest && cards}
         </parts.LowerableSheet>
       )}
