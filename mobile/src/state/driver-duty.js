@@ -11,8 +11,7 @@ import { OFFER_POLL_MS, PACE } from "@/services/pace.mjs";
 import { trackPosition } from "@/services/position-tracker";
 import { useKnownBookings } from "./bookings";
 import { checkNotices } from "./notice-feed";
-import { announce } from "./notify";
-import { checkOffers, useOffer } from "./offers";
+import { announceAwayFromHome, checkOffers, useOffer } from "./offers";
 import { getRead, refresh, setRead } from "./query-client";
 import { flushQueue } from "./queue";
 import { useRead } from "./reads";
@@ -78,7 +77,7 @@ function positionSender(path) {
 function loseLocation() {
   if (useDuty.getState().locationLost) return;
   useDuty.setState({ locationLost: true, position: null });
-  announce(translate("notices.location_lost"));
+  announceAwayFromHome(translate("notices.location_lost"));
 }
 
 let wantsOffers = false;

@@ -12,6 +12,7 @@ const TOAST_MS = 5000;
 const TEXT_SCOPES = ["notices", "verification.notices", "payments.notices", "profile.notices", "operator.notices"];
 // A trip's own screens say these themselves, and a toast would cover the words.
 const SAID_BY_TRIP_SCREENS = [
+  "booking_refused",
   "trip_started",
   "no_driver",
   "driver_late",

@@ -15,15 +15,20 @@ import { useAtServerTime } from "./use-server-now";
 let announcedId = null;
 let isHomeInView = false;
 
+/** For news that Driver home shows itself. */
+export function announceAwayFromHome(text) {
+  if (AppState.currentState === "background" || !isHomeInView) announce(text);
+}
+
 async function readOffers() {
   const offers = await api.get("/offers");
   const [offer] = offers.items;
   if (offer && offer.id !== announcedId) {
     announcedId = offer.id;
     buzz();
-    if (AppState.currentState === "background" || !isHomeInView) {
-      announce(translate("notices.offer", { fare: rupees(offer.fareEstimate), pickup: shortPlace(offer.pickup) }));
-    }
+    announceAwayFromHome(
+      translate("notices.offer", { fare: rupees(offer.fareEstimate), pickup: shortPlace(offer.pickup) })
+    );
   }
   return offers;
 }

@@ -6,8 +6,9 @@ import { newId } from "@/services/ids";
 import { tollsPath } from "./actions/payment-actions.mjs";
 import { billOf, isUnpaidTrip } from "./bill.mjs";
 import { useBookings } from "./bookings";
+import { useUnsentSteps } from "./driver-trip";
 import { storePayment, withTollChange } from "./payment-cache";
-import { enqueue, usePendingActions } from "./queue";
+import { enqueue } from "./queue";
 import { useRead } from "./reads";
 
 /** A trip's tolls, unsent ones included. The polled booking carries only their sum and a count of changes. */
@@ -16,7 +17,7 @@ export function useTolls({ id, tollChanges }) {
   useEffect(() => {
     if (tollChanges > 0) refetch({ cancelRefetch: false });
   }, [tollChanges, refetch]);
-  const unsent = usePendingActions().filter((action) => action.payload.bookingId === id);
+  const unsent = useUnsentSteps(id);
   return unsent.reduce(withTollChange, data?.items ?? []);
 }
 

@@ -47,8 +47,10 @@ function cacheSent(action, answer, createdId) {
 }
 
 function announceRefusal(userId, action, refusal, handling) {
-  if (action.type === "book") notify(userId, "booking_refused", refusal);
-  else if (handling === "report") notify(userId, "work_reported");
+  if (action.type === "book") {
+    // Whoever waits for a booking's answer opens the trip, which says why.
+    if (action.id !== awaitedId) notify(userId, "booking_refused", { ...refusal, bookingId: action.id });
+  } else if (handling === "report") notify(userId, "work_reported");
   else if (action.type !== "start") showError(refusal);
   // A code that was checked at once has its answer beside its field. After a wait the driver may be anywhere.
   else if (action.id !== awaitedId) notify(userId, "start_refused");

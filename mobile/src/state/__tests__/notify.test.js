@@ -15,6 +15,7 @@ test("news that a trip's screen shows is a toast only away from that screen", ()
   const leave = whileBookingInView("b1");
   expect(isToasted("no_driver", "b1")).toBe(false);
   expect(isToasted("no_driver", "b2")).toBe(true);
+  expect(isToasted("booking_refused", "b1")).toBe(false);
   expect(isToasted("driver_arrived", "b1")).toBe(true);
   leave();
   expect(isToasted("no_driver", "b1")).toBe(true);

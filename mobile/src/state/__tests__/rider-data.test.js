@@ -11,6 +11,7 @@ import { useConnection } from "../connection";
 import { useNearbyPlaces, usePlaceSearch } from "../places";
 import { useFares, useSavedPlaces } from "../reads";
 import { useSession } from "../session";
+import { useUser } from "../user";
 import { iso, list, NOW, openApp, pass, sampleBooking, signedInPhone } from "@/testing/running-app";
 
 const RIDER = { id: "r1", role: "rider" };
@@ -61,6 +62,15 @@ test("with no network the app opens signed in, with its trips, live trip, fares 
     found: [{ name: "Zaidpur" }],
     connection: "offline"
   });
+});
+
+test("a waiting booking renders nothing again that does not show it", async () => {
+  const server = await signedInPhone(RIDER);
+  const useOtherReads = jest.fn(() => [useFares().data, useUser()]);
+  await openApp(useOtherReads);
+  useOtherReads.mockClear();
+  await bookOffline(server, "quiet");
+  expect(useOtherReads).not.toHaveBeenCalled();
 });
 
 test("a waiting booking survives a restart and goes by itself, with no word from the phone about its network", async () => {
