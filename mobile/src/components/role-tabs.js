@@ -10,6 +10,8 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 import { useWhenSettled } from "./use-when-settled";
 
+const ROOMY_TABS = 3;
+
 /** A role's tabs under the floating bar. Each of `tabs` is `{ name, label, icon, count? }`, named after its route. */
 export function RoleTabs({ tabs }) {
   useWhenSettled(loadGestureParts);
@@ -42,14 +44,20 @@ function TabBar({ tabs, state, navigation }) {
         {tabs
           .filter(({ name }) => state.routeNames.includes(name))
           .map((tab) => (
-            <Tab key={tab.name} {...tab} active={tab.name === current} onPress={() => navigation.navigate(tab.name)} />
+            <Tab
+              key={tab.name}
+              {...tab}
+              isCrowded={tabs.length > ROOMY_TABS}
+              active={tab.name === current}
+              onPress={() => navigation.navigate(tab.name)}
+            />
           ))}
       </View>
     </View>
   );
 }
 
-function Tab({ label, icon, count, active, onPress }) {
+function Tab({ label, icon, count, isCrowded, active, onPress }) {
   return (
     <Touchable
       role="tab"
@@ -73,7 +81,7 @@ function Tab({ label, icon, count, active, onPress }) {
         bold
         tone={active ? "primary" : "muted"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={isCrowded ? 1 : 1.15}
         style={styles.label}
       >
         {label}

@@ -16,7 +16,7 @@ const gridOrigin = (view) => ({ lat: Math.round(view.lat), lng: Math.round(view.
 export function DrawnMap({ view, frame, markers, line, places, hasControls }) {
   const at = (point) => project(point, view, frame);
   const scale = scaleBar(view);
-  const { scaleBox, labels } = placeTexts({ places, markers, view, frame, hasControls });
+  const { scaleBox, labels } = placeTexts({ places, markers, line, view, frame, hasControls });
   const [from, to] = line?.map(at) ?? [];
   return (
     <View aria-hidden style={styles.ground}>

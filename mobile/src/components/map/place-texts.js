@@ -9,6 +9,8 @@ export const LINE_HEIGHT = 20;
 const MOST_LABELS = 14;
 const KIND_ORDER = ["city", "town", "market", "village"];
 const LETTER_PX = 7.5;
+// Points of the line that a name must keep clear of: closer together than a name is tall, on any phone.
+const LINE_STEPS = 32;
 const SCALE = { width: 136, height: 28 };
 const CONTROLS_HEIGHT = 56;
 
@@ -28,6 +30,13 @@ function markerBox(marker, view, frame) {
     : { ...box, bottom: box.bottom + LINE_HEIGHT };
 }
 
+function boxesAlong([from, to]) {
+  return Array.from({ length: LINE_STEPS }, (_, step) => {
+    const [x, y] = ["x", "y"].map((axis) => from[axis] + ((to[axis] - from[axis]) * step) / LINE_STEPS);
+    return { left: x, right: x, top: y, bottom: y };
+  });
+}
+
 function cornersOf({ width, height }) {
   return [height - SCALE.height, 0].flatMap((top) =>
     [0, width - SCALE.width].map((left) => ({ left, right: left + SCALE.width, top, bottom: top + SCALE.height }))
@@ -36,15 +45,17 @@ function cornersOf({ width, height }) {
 
 /**
  * `scaleBox` is the first corner that the markers and any controls leave free, if there is one.
- * `labels` are the places whose names fit in the rest, bigger ones first.
+ * `labels` are the places whose names fit in the rest, off the line, bigger ones first.
  */
-export function placeTexts({ places, markers, view, frame, hasControls }) {
+export function placeTexts({ places, markers, line, view, frame, hasControls }) {
   const taken = markers.map((marker) => markerBox(marker, view, frame));
   if (hasControls) taken.push({ left: 0, right: frame.width, top: 0, bottom: CONTROLS_HEIGHT });
   const isFree = (box) => !taken.some((other) => overlap(box, other));
 
   const scaleBox = cornersOf(frame).find(isFree);
   if (scaleBox) taken.push(scaleBox);
+
+  if (line) taken.push(...boxesAlong(line.map((end) => project(end, view, frame))));
 
   const labels = [];
   for (const place of [...places].sort((a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind))) {

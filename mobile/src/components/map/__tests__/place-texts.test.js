@@ -18,3 +18,14 @@ test("the scale leaves the corner where a marker's label is", () => {
 test("a map with no free corner has no scale", () => {
   expect(scaleCorner({ lat: 26.3, lng: 81.36 })).toBeUndefined();
 });
+
+test("no name is printed across the line", () => {
+  const frame = { width: 328, height: 400 };
+  const line = [MIDDLE, { lat: 27, lng: 81.36 }];
+  const places = [
+    { name: "Usmanpur", kind: "village", lat: 26.75, lng: 81.33 },
+    { name: "Asandra", kind: "village", lat: 26.85, lng: 81.4 }
+  ];
+  const { labels } = placeTexts({ places, markers: line, line, view: fitted(line, frame), frame });
+  expect(labels.map(({ name }) => name)).toEqual(["Asandra"]);
+});

@@ -61,16 +61,14 @@ const TripTerms = memo(function TripTerms({ trip, onBooked }) {
             <Button kind="secondary" label={t("rider.time.change")} onPress={goBack} />
           </Notice>
         ) : bigger ? (
-          <Notice tone="caution" message={t("rider.confirm.tooMany", { vehicle, seats: chosen.seats })}>
-            <Button
-              kind="secondary"
-              label={t("rider.confirm.switchTo", {
-                vehicle: t(`common.vehicle.${bigger.vehicleClass}`),
-                fare: rupees(bigger.fareEstimate)
-              })}
-              onPress={() => changeDraft({ vehicleClass: bigger.vehicleClass })}
-            />
-          </Notice>
+          <Button
+            kind="secondary"
+            label={t("rider.confirm.switchTo", {
+              vehicle: t(`common.vehicle.${bigger.vehicleClass}`),
+              fare: rupees(bigger.fareEstimate)
+            })}
+            onPress={() => changeDraft({ vehicleClass: bigger.vehicleClass })}
+          />
         ) : (
           <BookButton trip={trip} fareEstimate={chosen.fareEstimate} distanceKm={distanceKm} onBooked={onBooked} />
         )
@@ -100,6 +98,7 @@ const TripTerms = memo(function TripTerms({ trip, onBooked }) {
         max={MOST_PASSENGERS}
         onChange={(passengers) => changeDraft({ passengers })}
       />
+      {bigger && <Notice tone="caution" message={t("rider.confirm.tooMany", { vehicle, seats: chosen.seats })} />}
       <Field
         label={t("rider.confirm.note")}
         placeholder={t("rider.confirm.noteExample")}

@@ -1,11 +1,14 @@
 import { router, useLocalSearchParams } from "expo-router";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Pencil from "lucide-react-native/icons/pencil";
 import Zap from "lucide-react-native/icons/zap";
 import { useEffect, useState } from "react";
 import { drivingMinutes, LONGEST_ROUTE_KM, SHORTEST_ROUTE_KM } from "@rules/distance.mjs";
 import { priceTrip } from "@rules/fare.mjs";
 import { MINUTE } from "@rules/india-time.mjs";
 import { Button } from "@/components/button";
+import { Icon } from "@/components/icon";
+import { Column, Row } from "@/components/layout";
 import { TripMap } from "@/components/map/trip-map";
 import { Notice } from "@/components/notice";
 import { Pill } from "@/components/pill";
@@ -78,9 +81,14 @@ export function SetupScreen() {
           />
           {Boolean(scheduledAt) && (
             <Tile onPress={() => setChoosingTime(true)}>
-              <Text bold center tone={timeProblem ? "danger" : "violet"}>
-                {timeProblem ? t(`errors.${timeProblem}`) : timeInWords(scheduledAt)}
-              </Text>
+              <Row>
+                <Column grow>
+                  <Text bold tone={timeProblem ? "danger" : "violet"}>
+                    {timeProblem ? t(`errors.${timeProblem}`) : timeInWords(scheduledAt)}
+                  </Text>
+                </Column>
+                <Icon icon={Pencil} />
+              </Row>
             </Tile>
           )}
           {served === false && (

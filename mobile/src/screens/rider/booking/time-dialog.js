@@ -27,6 +27,12 @@ export function TimeDialog({ initial, vehicleClass, fareAt, busy, problem, onCho
       onClose={onClose}
       actions={
         <>
+          {fareAt && !timeProblem && (
+            <AmountLine
+              label={t(isNight(time) ? "rider.time.nightFare" : "rider.time.fare", { vehicle })}
+              amount={fareAt(time)}
+            />
+          )}
           <Button
             label={t("rider.time.set")}
             busy={busy}
@@ -49,12 +55,6 @@ export function TimeDialog({ initial, vehicleClass, fareAt, busy, problem, onCho
         <Notice tone="danger" title={t(`errors.${timeProblem}`)} message={timeInWords(time)} />
       ) : (
         <Notice tone="violet" icon={CalendarClock} title={timeInWords(time)} message={t("rider.time.indiaTime")} />
-      )}
-      {fareAt && !timeProblem && (
-        <AmountLine
-          label={t(isNight(time) ? "rider.time.nightFare" : "rider.time.fare", { vehicle })}
-          amount={fareAt(time)}
-        />
       )}
       {Boolean(problem) && <Notice tone="danger" message={problem} />}
     </Dialog>
