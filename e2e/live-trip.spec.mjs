@@ -1,6 +1,6 @@
 import { MINUTE } from "../rules/india-time.mjs";
 import { northOfPickup } from "../backend/testing/samples.mjs";
-import { button, expect, heading, see, snap, test } from "./support/fixtures.mjs";
+import { button, expect, heading, see, snap, test, text } from "./support/fixtures.mjs";
 import { bookingsOf } from "./support/riding.mjs";
 
 test("Check 11: late cancellation", async ({ world, open }) => {
@@ -16,6 +16,7 @@ test("Check 11: late cancellation", async ({ world, open }) => {
   await button(page, "Cancel with the ₹50 fee").click();
   await see(page, "You cancelled this trip");
   await expect(button(page, /^Cancellation fee: ₹50/)).toBeVisible();
+  await expect(text(page, "₹460"), "the fare would read as a sum to pay").toHaveCount(0);
   await snap(page, "cancelled");
   expect(await rider.get(`/bookings/${booking.id}`)).toMatchObject({
     status: "cancelled",

@@ -70,7 +70,7 @@ test("name and language change at once, and signing out with them unsent asks fi
   await snap(page, "profile-hi");
   await button(page, "साइन आउट करें").click();
   await see(page, "2 काम अभी भेजे नहीं गए हैं");
-  await button(page, "साइन इन रहने दें").click();
+  await button(page, "साइन आउट न करें").click();
 
   await world.anonymous.post("/demo/network", {});
   await expect.poll(() => rider.get("/me")).toMatchObject({ name: "नया नाम", language: "hi" });

@@ -45,3 +45,23 @@ test("SOS dials 112, alerts the operator, and shares a link that follows the car
   await expect(button(desk, "Mark as dealt with")).toBeHidden();
   expect((await (await world.operator()).get("/operator/bookings?view=flagged")).total).toBe(0);
 });
+
+test.describe("with an office number", () => {
+  test.use({ worldOptions: { officePhone: "+919000000001" } });
+
+  test("a driver who cannot work can call the office from Home", async ({ world, open }) => {
+    const page = await open(await world.applicant(), { before: withPhoneParts });
+    await button(page, /^Call the office/).click();
+    await expect.poll(() => page.evaluate(() => window.dialled)).toBe("tel:+919000000001");
+    await snap(page, "call-office");
+  });
+});
+
+test("a trip is shared without raising an alarm", async ({ world, open }) => {
+  const { rider, booking } = await world.trip("in_progress");
+  const page = await open(rider, { path: `/rider/trip/${booking.id}`, before: withPhoneParts });
+  await button(page, "Tell someone you trust").click();
+  await button(page, "Share the trip").click();
+  expect(await page.evaluate(() => window.sharedText)).toMatch(/^My taxi trip: Haidargarh to Zaidpur/);
+  expect((await (await world.operator()).get("/operator/bookings?view=flagged")).total).toBe(0);
+});

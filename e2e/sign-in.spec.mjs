@@ -39,6 +39,25 @@ test("a link to another role's screen leads to one's own home, or to sign-in", a
   await expect(field(stranger, "Mobile number")).toBeVisible();
 });
 
+test("a role chosen by mistake is changed, until the first booking", async ({ world, open }) => {
+  const person = await world.signIn(undefined, { role: "driver", language: "en" });
+  const page = await open(person);
+  await expect(button(page, "Add my papers")).toBeVisible();
+  await snap(page, "wrong-role");
+  await button(page, /^Be a rider instead/).click();
+  await button(page, "Yes, switch").click();
+  await expect(button(page, "Where to?")).toBeVisible();
+  await tab(page, "Profile").click();
+  await expect(button(page, /^Be a driver instead/)).toBeVisible();
+
+  await world.book(person);
+  await page.goto(`${world.url}/app/rider/trips`);
+  await see(page, "Finding a driver");
+  await page.goto(`${world.url}/app/rider/profile`);
+  await expect(button(page, "Sign out")).toBeVisible();
+  await expect(button(page, /^Be a driver instead/)).toHaveCount(0);
+});
+
 test.describe("the demo", () => {
   test.use({ worldOptions: { demo: true } });
 

@@ -3,7 +3,7 @@ import { seedApplicants } from "../backend/demo/sample-drivers.mjs";
 import { drawSample } from "../backend/demo/sample-papers.mjs";
 import { PICKUP } from "../backend/testing/samples.mjs";
 import { DAY } from "../rules/india-time.mjs";
-import { button, expect, field, option, see, snap, tab, test, text } from "./support/fixtures.mjs";
+import { button, expect, field, heading, option, see, snap, tab, test, text } from "./support/fixtures.mjs";
 
 const LAPTOP = { viewport: { width: 1280, height: 800 } };
 const PAPERS = { name: "Sample Ramesh", licenceNo: "UP4120150012345", vehicle: { regNo: "UP41AT2046" } };
@@ -39,7 +39,7 @@ async function fillIn(page) {
   await photograph(page, "Take photo: Driving licence", "licence");
   await button(page, "Continue").click();
   await field(page, "Vehicle number").fill("up 41 at २०४६");
-  await option(page, "Sedan").click();
+  await option(page, /^Sedan/).click();
   await photograph(page, "Take photo: Vehicle photo", "vehiclePhoto");
   await button(page, "Continue").click();
   await see(page, "These are optional");
@@ -110,6 +110,7 @@ test("apply, be rejected, fix one photo, be approved, and drive a rider who open
   await see(phone, "To fix: Driving licence");
   await snap(phone, "verification-rejected");
   await button(phone, "Fix and send again").click();
+  await see(phone, "Needs correcting");
   await snap(phone, "verification-fix");
   await photograph(phone, "Retake: Driving licence", "licence");
   await button(phone, "Continue").click();
@@ -346,4 +347,19 @@ test("an approved driver who changes the vehicle is warned, then waits again", a
   await expect(text(page, "Awaiting verification")).toBeInViewport();
   await expect(onlineSwitch(page)).toBeDisabled();
   await snap(page, "verification-pending-narrow");
+});
+
+test("on a laptop the next driver opens at the top, and no network promises no sending", async ({ world, open }) => {
+  await seedApplicants(world.ctx);
+  const page = await open(await world.operator(), LAPTOP);
+  for (const name of [/Sample Suresh/, /Sample Imran/]) {
+    await option(page, name).click();
+    await heading(page, "History").scrollIntoViewIfNeeded();
+  }
+  await option(page, /Sample Suresh/).click();
+  await expect(button(page, "Call Sample Suresh")).toBeInViewport();
+
+  await page.context().setOffline(true);
+  await see(page, /^No network$/);
+  await expect(text(page, "will send")).toHaveCount(0);
 });

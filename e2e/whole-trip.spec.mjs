@@ -22,7 +22,7 @@ test("a whole trip between a rider and a driver, in Hindi", async ({ world, open
   await option(rider, /^सेडान/).click();
   const [fare] = /₹[\d,]+/.exec(await option(rider, /^सेडान/).innerText());
   await snap(rider, "hi-setup");
-  await button(rider, "सेडान से आगे बढ़ें").click();
+  await button(rider, "सेडान लेकर आगे बढ़ें").click();
   await field(rider, "ड्राइवर के लिए कोई बात").fill("साथ में दो बोरी हैं");
   await snap(rider, "hi-confirm");
   await button(rider, `${fare} में बुक करें`).click();

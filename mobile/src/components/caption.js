@@ -1,15 +1,20 @@
 import { IconDisc } from "./icon";
 import { Column, Row } from "./layout";
+import { useIsCramped } from "./screen-size";
 import { Text } from "./text";
 import { space } from "@/design/tokens";
 
-/** An icon disc (or any `left`), a title over a muted line, and anything at the right: the head of cards and tiles. */
-export function Caption({ icon, tone, left, title, titleSize, subtitle, right }) {
+/**
+ * An icon disc (or any `left`), a title over a muted line, and anything at the right: the head of cards and tiles.
+ * With `isName`, the title gets the picture's room on a cramped screen, where a name would break in two.
+ */
+export function Caption({ icon, tone, left, title, titleSize, isName, subtitle, right }) {
+  const isCramped = useIsCramped();
   return (
     <Row gap={space.block}>
-      {left ?? (icon && <IconDisc icon={icon} tone={tone} />)}
+      {!(isName && isCramped) && (left ?? (icon && <IconDisc icon={icon} tone={tone} />))}
       <Column grow gap={0}>
-        <Text bold size={titleSize}>
+        <Text bold size={isCramped ? "body" : titleSize}>
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { corner, palette, size, space } from "@/design/tokens";
 import { Column } from "./layout";
+import { Reveal, Scroller } from "./scroller";
 import { Heading, Text } from "./text";
 
 const PADDING = 20;
@@ -11,18 +12,14 @@ export function Dialog({ title, message, actions, onClose, children }) {
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.panel}>
-          <ScrollView
-            tabIndex={0}
-            style={styles.body}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <Scroller persistentScrollbar style={styles.body} contentContainerStyle={styles.content}>
             <Heading size="title">{title}</Heading>
             {Boolean(message) && <Text tone="secondary">{message}</Text>}
             {children}
-          </ScrollView>
+          </Scroller>
           <Column gap={space.close} style={styles.actions}>
-            {actions}
+            {/* The screen behind must not scroll for an error here. */}
+            <Reveal value={null}>{actions}</Reveal>
           </Column>
         </View>
       </KeyboardAvoidingView>

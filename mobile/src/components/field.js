@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from "react-native";
 import { corner, fontFamily, palette, size, space, typeScale } from "@/design/tokens";
 import { Icon } from "./icon";
 import { Column, Row } from "./layout";
+import { Problem } from "./problem";
 import { Text } from "./text";
 
 /** A labelled text input with its error or hint beneath. Other props go to the TextInput. */
@@ -40,9 +41,10 @@ export function Field({ label, hideLabel, error, hint, icon, prefix, right, styl
         />
         {right}
       </Row>
-      {Boolean(error || hint) && (
-        <Text size="small" tone={error ? "danger" : "muted"} role={error ? "alert" : undefined}>
-          {error || hint}
+      {Boolean(error) && <Problem>{error}</Problem>}
+      {!error && Boolean(hint) && (
+        <Text size="small" tone="muted">
+          {hint}
         </Text>
       )}
     </Column>

@@ -4,6 +4,7 @@ import { useText } from "@/locales";
 import { Button } from "./button";
 import { Column } from "./layout";
 import { Awaiting, Placeholder } from "./placeholder";
+import { useIsWide } from "./screen-size";
 
 /** The items of a read, plain or paged, with its loading, empty and failed states. For a `scroll={false}` Screen. */
 export function List({
@@ -15,6 +16,7 @@ export function List({
   empty
 }) {
   const t = useText();
+  const isWide = useIsWide();
   const loadMore = () => query.hasMore && !query.isLoadingMore && query.loadMore();
   return (
     <FlatList
@@ -30,7 +32,7 @@ export function List({
       }
       onEndReached={() => !query.error && loadMore()}
       keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
+      showsVerticalScrollIndicator={isWide}
       tabIndex={0}
       contentContainerStyle={styles.content}
     />

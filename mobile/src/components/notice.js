@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { corner, space, tint } from "@/design/tokens";
 import { Icon } from "./icon";
 import { Column, Row } from "./layout";
+import { useRevealed } from "./scroller";
 import { Text } from "./text";
 
 const ICONS = { good: CircleCheck, caution: TriangleAlert, danger: CircleAlert };
@@ -14,6 +15,7 @@ const ICONS = { good: CircleCheck, caution: TriangleAlert, danger: CircleAlert }
 export function Notice({ tone = "accent", icon = ICONS[tone] ?? Info, title, message, children }) {
   return (
     <Column
+      ref={useRevealed(tone === "danger")}
       role={tone === "danger" ? "alert" : "status"}
       gap={space.close}
       style={[styles.notice, { borderColor: tint(tone, 0.45), backgroundColor: tint(tone, 0.08) }]}

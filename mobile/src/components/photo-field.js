@@ -14,6 +14,7 @@ import { Icon, IconDisc } from "./icon";
 import { Column, Row } from "./layout";
 import { Notice } from "./notice";
 import { ZoomablePhoto } from "./photo";
+import { Problem } from "./problem";
 import { ProgressBar } from "./progress-bar";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -21,7 +22,7 @@ import { Touchable } from "./touchable";
 const BOX_HEIGHT = 160;
 
 /** A photo from the camera, with its preview and Retake. `photo` is `{ id, uri }`, or `{ url }` once it is on record. */
-export function PhotoField({ label, hint, photo, onChange, front, error, slot = label }) {
+export function PhotoField({ label, hint, photo, onChange, front, error, rejected, slot = label }) {
   const t = useText();
   const camera = useCamera({ slot, front, onPhoto: onChange });
   const isDenied = camera.error?.code === "camera_denied";
@@ -39,7 +40,15 @@ export function PhotoField({ label, hint, photo, onChange, front, error, slot = 
           <ZoomablePhoto url={photo.uri ?? photo.url} label={label} style={styles.preview} />
           {advice}
           <Row>
-            <UploadState photo={photo} />
+            {rejected ? (
+              <Column grow>
+                <Text size="small" tone="caution">
+                  {t("verification.photo.rejected")}
+                </Text>
+              </Column>
+            ) : (
+              <UploadState photo={photo} />
+            )}
             <Button
               kind="secondary"
               icon={Camera}
@@ -64,11 +73,7 @@ export function PhotoField({ label, hint, photo, onChange, front, error, slot = 
           {advice}
         </Touchable>
       )}
-      {Boolean(problem) && (
-        <Text size="small" tone="danger" role="alert">
-          {problem}
-        </Text>
-      )}
+      {Boolean(problem) && <Problem>{problem}</Problem>}
       {isDenied && (
         <Notice tone="caution" icon={CameraOff} message={errorText(camera.error)}>
           <Button kind="secondary" icon={Settings} label={t("common.openSettings")} onPress={openAppSettings} />

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { corner, palette, size, space, tint } from "@/design/tokens";
 import { Icon } from "./icon";
 import { Row } from "./layout";
-import { useIsWide } from "./screen";
+import { useIsWide } from "./screen-size";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 

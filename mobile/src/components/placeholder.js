@@ -31,6 +31,9 @@ function Loading() {
   return (
     <Column center style={styles.middle}>
       <ActivityIndicator size="large" color={palette.accent} aria-label={t("common.loading")} />
+      <Text aria-hidden tone="muted">
+        {t("common.loading")}
+      </Text>
     </Column>
   );
 }

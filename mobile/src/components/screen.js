@@ -2,21 +2,19 @@ import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { createContext, use } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { fills, size, space, WIDE_FROM } from "@/design/tokens";
+import { fills, size, space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { IconButton } from "./button";
 import { BrandMark } from "./icon";
 import { Column, Row } from "./layout";
+import { useIsCramped, useIsWide } from "./screen-size";
+import { Scroller } from "./scroller";
 import { Heading, Text } from "./text";
 
 /** True above a tab bar, which then keeps the screen clear of the home bar. */
 export const AboveTabBar = createContext(false);
-
-export function useIsWide() {
-  return useWindowDimensions().width >= WIDE_FROM;
-}
 
 /** Back one screen, or home when the screen was opened by a link or a reload. */
 export function goBack() {
@@ -49,7 +47,7 @@ export function Screen({ scroll = true, wide, detail, detailFooter, footer, chil
           <View style={styles.panes}>
             <View style={styles.listPane}>{main}</View>
             <View style={styles.page}>
-              <Body>{detail}</Body>
+              <Body key={detail.key}>{detail}</Body>
               <Footer>{detailFooter}</Footer>
             </View>
           </View>
@@ -63,12 +61,15 @@ export function Screen({ scroll = true, wide, detail, detailFooter, footer, chil
 
 function Header({ title, subtitle, back, brand, right }) {
   const t = useText();
+  const isCramped = useIsCramped();
+  // A lone word, such as a name, shrinks or is cut short. It never breaks across lines.
+  const fit = title.includes(" ") ? { numberOfLines: 2 } : { numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <Row gap={space.block} style={styles.header}>
       {back && <IconButton icon={ChevronLeft} label={t("common.back")} onPress={back === true ? goBack : back} />}
-      {brand && <BrandMark />}
+      {brand && !(isCramped && right) && <BrandMark />}
       <Column grow gap={0}>
-        <Heading level={1} size="title" numberOfLines={2}>
+        <Heading level={1} size={isCramped ? "body" : "title"} {...fit}>
           {title}
         </Heading>
         {Boolean(subtitle) && (
@@ -84,15 +85,13 @@ function Header({ title, subtitle, back, brand, right }) {
 
 function Body({ children }) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      tabIndex={0}
+    <Scroller
+      showsVerticalScrollIndicator={useIsWide()}
       style={styles.page}
       contentContainerStyle={[styles.gutters, styles.body]}
     >
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
 

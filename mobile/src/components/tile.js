@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.tile
   },
   selected: { borderColor: palette.accent, backgroundColor: tint("accent", 0.09) },
-  option: { flexGrow: 1, flexDirection: "row", alignItems: "center", paddingHorizontal: space.close },
+  option: { flexGrow: 1, flexDirection: "row", alignItems: "center", paddingHorizontal: space.tight },
   optionLabel: { flexShrink: 1 }
 });

@@ -6,6 +6,7 @@ import { space, tint } from "@/design/tokens";
 import { useText } from "@/locales";
 import { useConnection } from "@/state/connection";
 import { useServerInfo } from "@/state/reads";
+import { useSession } from "@/state/session";
 import { Icon } from "./icon";
 import { Row } from "./layout";
 import { Text } from "./text";
@@ -13,12 +14,14 @@ import { Touchable } from "./touchable";
 
 export function OfflineBanner() {
   const t = useText();
+  // An operator's actions and signing in are never queued, so nothing may be promised for them.
+  const queues = useSession(({ user }) => ["rider", "driver"].includes(user?.role));
   if (useConnection() !== "offline") return null;
   return (
     <Row role="status" style={[styles.strip, styles.offline]}>
       <Icon icon={WifiOff} tone="caution" size={16} />
       <Text bold size="small" tone="caution" style={styles.text}>
-        {t("common.offline")}
+        {t(queues ? "common.offline" : "common.noNetwork")}
       </Text>
     </Row>
   );

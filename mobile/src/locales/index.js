@@ -10,7 +10,9 @@ function withErrors(subjects) {
   return { ...subjects, errors: Object.assign({}, ...Object.values(subjects).map((subject) => subject.errors)) };
 }
 
-const i18n = new I18n({ hi: withErrors(hi), en: withErrors(en) });
+const i18n = new I18n();
+// Given to the constructor, every text would be copied by a deep merge at each start.
+i18n.translations = { hi: withErrors(hi), en: withErrors(en) };
 
 const translators = {
   hi: (key, values) => i18n.t(key, { ...values, locale: "hi" }),

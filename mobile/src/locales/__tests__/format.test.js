@@ -32,10 +32,10 @@ test("rupees are grouped as the en-IN locale groups them", () => {
 });
 
 test.each([
-  ["2027-03-11T04:30", "Tomorrow (Thu 11 Mar), 4:30 in the morning", "कल (गुरुवार 11 मार्च), सुबह 4:30 बजे"],
-  ["2027-03-11T16:30", "Tomorrow (Thu 11 Mar), 4:30 in the evening", "कल (गुरुवार 11 मार्च), शाम 4:30 बजे"],
-  ["2027-03-13T12:00", "Sat 13 Mar, 12:00 in the afternoon", "शनिवार 13 मार्च, दोपहर 12:00 बजे"],
-  ["2027-03-13T00:20", "Sat 13 Mar, 12:20 am, before dawn", "शनिवार 13 मार्च, रात 12:20 बजे, सुबह होने से पहले"]
+  ["2027-03-11T04:30", "Tomorrow (Thu 11 Mar), 4:30 in the morning", "कल (गुरुवार 11 मार्च), सुबह\u00a04:30\u00a0बजे"],
+  ["2027-03-11T16:30", "Tomorrow (Thu 11 Mar), 4:30 in the evening", "कल (गुरुवार 11 मार्च), शाम\u00a04:30\u00a0बजे"],
+  ["2027-03-13T12:00", "Sat 13 Mar, 12:00 in the afternoon", "शनिवार 13 मार्च, दोपहर\u00a012:00\u00a0बजे"],
+  ["2027-03-13T00:20", "Sat 13 Mar, 12:20 am, before dawn", "शनिवार 13 मार्च, रात\u00a012:20\u00a0बजे, सुबह होने से पहले"]
 ])("%s is read back with its part of the day", (time, english, hindi) => {
   expect(timeInWords(india(time))).toBe(english);
   useSession.setState({ language: "hi" });

@@ -45,9 +45,10 @@ test("no error code has two texts", () => {
 });
 
 test("every key that the code names has a text", () => {
+  const keyLiteral = new RegExp(`"((?:errors|${Object.keys(en).join("|")})\\.[\\w.]+)"`, "g");
   const keys = ["app", "src"]
     .flatMap((folder) => filesUnder(path.join(MOBILE, folder), /\.m?js$/))
-    .flatMap((file) => [...fs.readFileSync(file, "utf8").matchAll(/\b(?:t|translate)\(\s*"([\w.]+)"/g)])
+    .flatMap((file) => [...fs.readFileSync(file, "utf8").matchAll(keyLiteral)])
     .map(([, key]) => key);
   expect(keys).toContain("common.offline");
   expect(keys.filter((key) => translate(key, { defaultValue: "" }) === "")).toEqual([]);

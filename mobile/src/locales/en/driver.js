@@ -18,8 +18,8 @@ export const driver = {
 
   offerNow: "New ride · Now",
   offerLater: "New ride · Later",
-  passengers: { one: "%{count} person", other: "%{count} people" },
   away: "%{distance} away",
+  rightHere: "Right here",
   tripLength: "%{distance} trip",
   accept: "Accept",
   decline: "Decline",

@@ -22,7 +22,6 @@ export const operator = {
     },
     choose: "Choose a booking from the list",
     timeLeft: "%{left} left",
-    passengers: { one: "1 passenger", other: "%{count} passengers" },
     openSos: "Open the SOS from %{pickup}"
   },
   flags: {
@@ -50,8 +49,6 @@ export const operator = {
     noMatch: "Nobody who matches can take this trip.",
     unsuitable: "Cannot take it",
     assign: "Assign %{name}",
-    online: "Online",
-    offline: "Off duty",
     away: "%{distance} away, %{ago}",
     neverSeen: "Has never been online",
     problems: {

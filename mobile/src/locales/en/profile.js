@@ -17,6 +17,12 @@ export const profile = {
     comments: { title: "Riders' comments", subtitle: "What riders wrote about their trips" },
     privacy: { title: "Privacy", subtitle: "What is kept, and who sees it" }
   },
+  switchRole: {
+    rider: "Be a rider instead",
+    driver: "Be a driver instead",
+    until: "A number is either a rider's or a driver's. This can't change after you book a ride or send your papers.",
+    confirm: "Yes, switch"
+  },
   signOut: "Sign out",
   unsent: {
     title: { one: "1 action has not been sent", other: "%{count} actions have not been sent" },

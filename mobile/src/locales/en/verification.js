@@ -54,6 +54,7 @@ export const verification = {
     retakeOf: "Retake: %{label}",
     enlarge: "Enlarge: %{label}",
     turn: "Turn the photo",
+    rejected: "Needs correcting",
     kept: "Saved on this phone",
     sending: "Uploading",
     sent: "Uploaded"
@@ -78,6 +79,12 @@ export const verification = {
     step: "Step %{number} of %{total}",
     ridersSee: "Riders will see this",
     operatorsSee: "Riders never see this",
+    models: {
+      hatchback: "Like an Alto or WagonR",
+      sedan: "Like a Dzire or Amaze",
+      suv: "Like a Bolero or Ertiga",
+      large: "Like a Tempo Traveller"
+    },
     expiryOf: "Valid till: %{paper}",
     dateHint: "Day, month, year: 25.03.2031",
     extras: "These are optional. Riders are told which of them were checked.",

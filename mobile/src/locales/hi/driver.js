@@ -18,8 +18,8 @@ export const driver = {
 
   offerNow: "नई सवारी · अभी",
   offerLater: "नई सवारी · बाद में",
-  passengers: { one: "%{count} यात्री", other: "%{count} यात्री" },
   away: "%{distance} दूर",
+  rightHere: "यहीं पास",
   tripLength: "%{distance} का सफ़र",
   accept: "सवारी लें",
   decline: "मना करें",
@@ -58,7 +58,7 @@ export const driver = {
   reportConfirm: "ऑपरेटर को भेजें",
 
   noShow: "सवारी नहीं आई",
-  noShowFrom: "सवारी %{time} तक न आए, तो आप बिना चेतावनी के जा सकते हैं।",
+  noShowFrom: "सवारी %{time} तक न आए, तो आप जा सकते हैं। आपको चेतावनी नहीं मिलेगी।",
   noShowTitle: "सवारी के बिना जाएँ?",
   noShowHint: "पहले उन्हें कॉल कर लें। यात्रा रद्द होगी और आपको चेतावनी नहीं मिलेगी।",
   noShowConfirm: "हाँ, सवारी नहीं आई",
@@ -74,7 +74,7 @@ export const driver = {
   giveUpWarning: "इस पर एक चेतावनी मिलेगी। अभी आपकी %{strikes} हैं, और 7 दिन में %{most} होने पर खाता रुक जाता है।",
   giveUpLast: "आपकी %{strikes} चेतावनियाँ हैं। इससे %{most} हो जाएँगी और आपका खाता तुरंत रुक जाएगा।",
   giveUpConfirm: "चेतावनी लेकर छोड़ें",
-  keepTrip: "यात्रा रहने दें",
+  keepTrip: "यात्रा न छोड़ें",
 
   cancelledTitle: "यह यात्रा रद्द हो गई है",
   cancelled: {

@@ -22,7 +22,6 @@ export const operator = {
     },
     choose: "सूची से कोई बुकिंग चुनें",
     timeLeft: "%{left} बाकी",
-    passengers: { one: "1 यात्री", other: "%{count} यात्री" },
     openSos: "%{pickup} वाला SOS खोलें"
   },
   flags: {
@@ -50,8 +49,6 @@ export const operator = {
     noMatch: "इस खोज में ऐसा कोई नहीं जो यह यात्रा ले सके।",
     unsuitable: "ये नहीं ले सकते",
     assign: "%{name} को तय करें",
-    online: "ऑनलाइन",
-    offline: "ड्यूटी बंद",
     away: "%{distance} दूर, %{ago}",
     neverSeen: "कभी ऑनलाइन नहीं हुए",
     problems: {

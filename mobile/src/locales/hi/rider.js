@@ -30,7 +30,7 @@ export const rider = {
     dragHint: "नक्शा खिसकाकर जगह पिन के नीचे लाएँ",
     zoomIn: "नक्शा और बड़ा करें, या पहले पास का कस्बा खोजें",
     near: "%{name} के पास",
-    onTheMap: "नक्शे पर चुनी जगह",
+    onTheMap: "नक्शे वाली जगह",
     landmark: "ड्राइवर के लिए पहचान (चाहें तो)",
     landmarkExample: "रामपुर, शिव मंदिर के सामने",
     useThis: "यही जगह चुनें"
@@ -44,7 +44,7 @@ export const rider = {
     vehicles: "गाड़ी",
     tooSmall: "%{passengers} लोग हैं, सीटें सिर्फ़ %{seats}",
     servedRange: "हम %{shortest} से %{longest} किमी तक की यात्रा कराते हैं। कोई एक जगह बदलकर देखें।",
-    continue: "%{vehicle} से आगे बढ़ें"
+    continue: "%{vehicle} लेकर आगे बढ़ें"
   },
   time: {
     when: "गाड़ी कब चाहिए?",
@@ -162,7 +162,7 @@ export const rider = {
     callDriver: "ड्राइवर को कॉल करें",
     confirm: "यात्रा रद्द करें",
     confirmWithFee: "रद्द करें, %{fee} लगेंगे",
-    keep: "यात्रा रहने दें"
+    keep: "रद्द न करें"
   },
   ended: {
     noDriverHelp: "आस-पास कोई ड्राइवर खाली नहीं है। आपको कुछ नहीं देना है। फिर से खोजें, या बाद के लिए बुक करें।",
@@ -188,8 +188,8 @@ export const rider = {
     bookAgain: "फिर से बुक करें"
   },
   trips: {
-    upcoming: "आने वाली",
-    past: "पिछली",
+    upcoming: "आने वाली यात्राएँ",
+    past: "पिछली यात्राएँ",
     unpaid: "भुगतान बाकी",
     none: "अभी कोई यात्रा नहीं – अपनी पहली टैक्सी बुक करें।",
     book: "टैक्सी बुक करें"

@@ -13,7 +13,7 @@ export function BillCard({ booking, bill }) {
       <BillLines bill={bill} />
       <TollList booking={booking} />
       <Divider />
-      <TripEnds brief pickup={pickup} drop={drop} dropNote={endedAt && dayAndTime(endedAt)} />
+      <TripEnds pickup={pickup} drop={drop} dropNote={endedAt && dayAndTime(endedAt)} />
     </Card>
   );
 }

@@ -71,7 +71,10 @@ function Pay({ booking }) {
         amount={payment.amount}
         hint={t(`payments.pay.${way}Hint`)}
       />
-      {!booking.fareAwaitingApproval && <BillCard booking={booking} bill={billOf(booking)} />}
+      {/* The question above shows the same lines, except an earlier fee. */}
+      {(!booking.fareAwaitingApproval || payment.previousDues > 0) && (
+        <BillCard booking={booking} bill={billOf(booking)} />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState } from "react";
 
-import { Button, IconButton } from "@/components/button";
+import { Button } from "@/components/button";
 import { Notice } from "@/components/notice";
 import { Sheet } from "@/components/sheet";
 import { Text } from "@/components/text";
@@ -107,11 +107,9 @@ function ToDriver({ booking, amount }) {
   return (
     <>
       <Text tone="secondary">{t("payments.sheet.scan")}</Text>
-      <Tile
-        title={payeeUpiId}
-        subtitle={driver.name}
-        right={<IconButton icon={Copy} tone="accent" label={t("payments.sheet.copy")} onPress={copy} />}
-      />
+      <Tile title={payeeUpiId} subtitle={driver.name}>
+        <Button kind="secondary" icon={Copy} label={t("payments.sheet.copy")} onPress={copy} />
+      </Tile>
       <UpiQr booking={booking} amount={amount} size={184} />
       <Text center size="small" tone="muted">
         {t("payments.sheet.companion")}

@@ -49,7 +49,7 @@ export function Receipt({ booking, paidTwiceText, next }) {
     >
       {booking.payment.paidTwice && <Notice tone="caution" title={t("payments.twice.title")} message={paidTwiceText} />}
       <Card highlight="good" icon={Check} tone="good" title={headline(t, booking.payment)}>
-        <TripEnds brief pickup={booking.pickup} drop={booking.drop} />
+        <TripEnds pickup={booking.pickup} drop={booking.drop} />
         <Divider />
         <BillLines bill={bill} totalLabel={t("payments.receipt.total")} />
       </Card>

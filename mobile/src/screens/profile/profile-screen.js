@@ -11,6 +11,7 @@ import { useState } from "react";
 import { formatPhone } from "@rules/phone.mjs";
 import { TEXT_LIMITS } from "@rules/text-limits.mjs";
 import { Button, IconButton } from "@/components/button";
+import { CallOfficeTile } from "@/components/call-office-tile";
 import { Card } from "@/components/card";
 import { confirm } from "@/components/confirm";
 import { Screen } from "@/components/screen";
@@ -22,6 +23,7 @@ import { useUnsentCount } from "@/state/queue";
 import { useUser } from "@/state/user";
 import { DeleteDataButton } from "./delete-data-button";
 import { NameDialog } from "./name-dialog";
+import { SwitchRoleTile } from "./switch-role-tile";
 
 const PRIVACY = { name: "privacy", icon: LockKeyhole, href: "/privacy" };
 const LINKS = {
@@ -53,6 +55,12 @@ export function ProfileScreen() {
           onPress={() => router.push(href)}
         />
       ))}
+      {user.role !== "operator" && (
+        <>
+          <CallOfficeTile />
+          <SwitchRoleTile from={user.role} />
+        </>
+      )}
       <SignOutButton />
       <DeleteDataButton role={user.role} />
     </Screen>
@@ -67,6 +75,8 @@ function NameCard({ user }) {
     <Card
       icon={User}
       tone="violet"
+      isName
+      titleSize="body"
       title={user.name ?? t("profile.noName")}
       subtitle={formatPhone(user.phone)}
       right={<IconButton icon={Pencil} label={t("profile.changeName")} onPress={() => setEditing(true)} />}

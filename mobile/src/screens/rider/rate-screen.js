@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Route from "lucide-react-native/icons/route";
 import { useState } from "react";
@@ -19,8 +19,7 @@ import { useBooking } from "@/state/bookings";
 import { showMessage } from "@/state/notify";
 import { rateTrip } from "@/state/profile";
 import { useWrite } from "@/state/reads";
-
-const goHome = () => router.dismissTo("/rider");
+import { leaveForHome } from "./navigation";
 
 export function RateScreen() {
   const t = useText();
@@ -31,7 +30,7 @@ export function RateScreen() {
     ? { icon: CircleCheck, tone: "good", title: t("profile.rate.thanks") }
     : { icon: Route, title: t("profile.rate.notFinished") };
   return (
-    <Screen title={t("profile.rate.title")} footer={<Button label={t("common.goHome")} onPress={goHome} />}>
+    <Screen title={t("profile.rate.title")} footer={<Button label={t("common.goHome")} onPress={leaveForHome} />}>
       {booking ? <Placeholder {...outcome} /> : <Awaiting query={query} />}
     </Screen>
   );
@@ -44,7 +43,7 @@ function RatingForm({ booking }) {
   const sending = useWrite(async () => {
     if (!(await rateTrip(booking.id, stars, comment))) return;
     showMessage(t("profile.rate.thanks"));
-    goHome();
+    leaveForHome();
   });
   const name = booking.driver?.name;
   const question = name ? t("profile.rate.question", { name }) : t("profile.rate.title");
@@ -52,7 +51,7 @@ function RatingForm({ booking }) {
   return (
     <Screen
       title={t("profile.rate.title")}
-      right={<Button kind="quiet" label={t("profile.rate.skip")} onPress={goHome} />}
+      right={<Button kind="quiet" label={t("profile.rate.skip")} onPress={leaveForHome} />}
       footer={<Button label={t("profile.rate.send")} disabled={!stars} onPress={() => sending.run()} />}
     >
       <Tile>

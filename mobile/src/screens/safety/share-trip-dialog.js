@@ -11,6 +11,17 @@ import { shareText } from "@/services/share-text";
 import { useOwnPosition, useShareLink } from "@/state/safety";
 import { tripMessage } from "./trip-message";
 
+export function ShareTripButton({ booking }) {
+  const t = useText();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button kind="quiet" icon={Share2} label={t("profile.share.title")} onPress={() => setOpen(true)} />
+      {isOpen && <ShareTripDialog booking={booking} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 export function ShareTripDialog({ booking, urgent, onClose, children }) {
   const t = useText();
   const link = useShareLink(booking.id);

@@ -1,6 +1,5 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useState } from "react";
-import { toLatinDigits } from "@rules/digits.mjs";
 import { formatPhone } from "@rules/phone.mjs";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
@@ -26,8 +25,7 @@ export function CodeStep({ sent, onSent, onBack }) {
   const resendIn = useSecondsLeft(sent.resendAt);
   useScreenBack(onBack);
 
-  function type(text) {
-    const digits = toLatinDigits(text).replace(/\D/g, "").slice(0, CODE_LENGTH);
+  function type(digits) {
     if (digits === code) return;
     setCode(digits);
     verifying.reset();

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CarTaxiFront from "lucide-react-native/icons/car-taxi-front";
 
 import { Button } from "@/components/button";
@@ -6,6 +5,7 @@ import { Card } from "@/components/card";
 import { TripEnds } from "@/components/trip-ends";
 import { useText } from "@/locales";
 import { rupees } from "@/locales/format";
+import { openTrip } from "@/screens/driver/navigation";
 
 export function CurrentTrip({ booking }) {
   const t = useText();
@@ -17,7 +17,7 @@ export function CurrentTrip({ booking }) {
       subtitle={booking.held ? t("driver.needsCorrection") : rupees(booking.fareEstimate)}
     >
       <TripEnds brief pickup={booking.pickup} drop={booking.drop} />
-      <Button label={t("driver.openTrip")} onPress={() => router.push(`/driver/trip/${booking.id}`)} />
+      <Button label={t("driver.openTrip")} onPress={() => openTrip(booking)} />
     </Card>
   );
 }

@@ -1,16 +1,17 @@
 import { useFocusEffect } from "expo-router";
 import Power from "lucide-react-native/icons/power";
 import Radar from "lucide-react-native/icons/radar";
-import { useWindowDimensions } from "react-native";
 
-import { formatRegNo } from "@rules/driver-papers.mjs";
 import { Button } from "@/components/button";
+import { CallOfficeTile } from "@/components/call-office-tile";
 import { Card } from "@/components/card";
 import { agreeToLocation } from "@/components/location-notice";
 import { Awaiting } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useText } from "@/locales";
+import { numberPlate } from "@/locales/format";
 import { UnpaidBanner } from "@/screens/payments/unpaid-banner";
+import { SwitchRoleTile } from "@/screens/profile/switch-role-tile";
 import { setOnline, useDriverState } from "@/state/driver-duty";
 import { useDriverProfile } from "@/state/driver-profile";
 import { useOffer, whileOffersInView } from "@/state/offers";
@@ -24,11 +25,8 @@ import { OnlineSwitch } from "./online-switch";
 import { ScheduledJobs } from "./scheduled-jobs";
 import { TodayFigures } from "./today-figures";
 
-const ROOM_FOR_BRAND = 360;
-
 export function DriverHomeScreen() {
   const t = useText();
-  const { width } = useWindowDimensions();
   const user = useUser();
   const { profile, standing, canWork, error, refetch } = useDriverProfile();
   const { online, trip, isAvailable, locationLost } = useDriverState();
@@ -39,9 +37,9 @@ export function DriverHomeScreen() {
 
   return (
     <Screen
-      brand={width >= ROOM_FOR_BRAND}
+      brand
       title={(profile?.name || user?.name)?.split(" ")[0] || t("common.roles.driver")}
-      subtitle={profile?.vehicle && formatRegNo(profile.vehicle.regNo)}
+      subtitle={profile?.vehicle && numberPlate(profile.vehicle.regNo)}
       right={<OnlineSwitch online={online} disabled={!canWork && !online} busy={switching.busy} onPress={toggle} />}
     >
       {offer && <OfferCard key={offer.id} offer={offer} />}
@@ -59,6 +57,8 @@ export function DriverHomeScreen() {
         </Card>
       )}
       <UnpaidBanner />
+      {Boolean(standing) && !canWork && <CallOfficeTile />}
+      {standing === "none" && <SwitchRoleTile from="driver" />}
       {canWork && <ScheduledJobs online={online} />}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 
 import { OFFER_DURATION } from "@rules/booking-states.mjs";
@@ -12,6 +11,7 @@ import { Text } from "@/components/text";
 import { TripEnds } from "@/components/trip-ends";
 import { useText } from "@/locales";
 import { dayAndTime, distance, rupees, timeInWords } from "@/locales/format";
+import { openTrip } from "@/screens/driver/navigation";
 import { showMessage } from "@/state/notify";
 import { acceptOffer, declineOffer } from "@/state/offers";
 import { useWrite } from "@/state/reads";
@@ -22,12 +22,12 @@ export function OfferCard({ offer }) {
   const accepting = useWrite(async () => {
     const booking = await acceptOffer(offer);
     if (booking.scheduledAt) showMessage(t("driver.jobAccepted", { when: dayAndTime(booking.scheduledAt) }));
-    else router.push(`/driver/trip/${booking.id}`);
+    else openTrip(booking);
   });
   const summary = [
     t(offer.scheduledAt ? "driver.offerLater" : "driver.offerNow"),
     t(`common.method.${offer.paymentMethod}`),
-    t("driver.passengers", { count: offer.passengers })
+    t("common.passengers", { count: offer.passengers })
   ];
 
   return (
@@ -47,7 +47,7 @@ export function OfferCard({ offer }) {
       <TripEnds
         pickup={offer.pickup}
         drop={offer.drop}
-        pickupNote={t("driver.away", { distance: distance(offer.pickupKm) })}
+        pickupNote={t(offer.pickupKm > 0 ? "driver.away" : "driver.rightHere", { distance: distance(offer.pickupKm) })}
         dropNote={t("driver.tripLength", { distance: distance(offer.distanceKm) })}
       />
       <Row even>

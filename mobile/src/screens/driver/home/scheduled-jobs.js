@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { Fragment } from "react";
 
@@ -6,6 +5,7 @@ import { Heading, Text } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { useText } from "@/locales";
 import { clockTime, dayName, rupees, shortPlace } from "@/locales/format";
+import { openTrip } from "@/screens/driver/navigation";
 import { useScheduledJobs } from "@/state/driver-trip";
 import { useAtServerTime } from "@/state/use-server-now";
 import { KeepJobNotice } from "../trip/keep-job-notice";
@@ -33,7 +33,7 @@ export function ScheduledJobs({ online }) {
             title={clockTime(job.scheduledAt)}
             subtitle={t("common.route", { pickup: shortPlace(job.pickup), drop: shortPlace(job.drop) })}
             right={<Text bold>{rupees(job.fareEstimate)}</Text>}
-            onPress={() => router.push(`/driver/trip/${job.id}`)}
+            onPress={() => openTrip(job)}
           />
         </Fragment>
       ))}

@@ -2,7 +2,6 @@ import Play from "lucide-react-native/icons/play";
 import { useState } from "react";
 
 import { hasPassed } from "@rules/cancellation.mjs";
-import { toLatinDigits } from "@rules/digits.mjs";
 import { Button } from "@/components/button";
 import { CodeField } from "@/components/code-field";
 import { confirm } from "@/components/confirm";
@@ -32,8 +31,8 @@ export function AtPickup({ booking, onChecking }) {
   const [isCorrecting, setIsCorrecting] = useState(Boolean(held));
   if (!starting.busy && isCorrecting !== Boolean(held)) setIsCorrecting(Boolean(held));
 
-  function type(text) {
-    setCode(toLatinDigits(text).replace(/\D/g, "").slice(0, CODE_LENGTH));
+  function type(digits) {
+    setCode(digits);
     setIsShort(false);
     starting.reset();
   }

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import Navigation from "lucide-react-native/icons/navigation";
 import User from "lucide-react-native/icons/user";
 
@@ -14,11 +13,11 @@ import { Text } from "@/components/text";
 import { TripEnds } from "@/components/trip-ends";
 import { useText } from "@/locales";
 import { distance, rupees } from "@/locales/format";
+import { goHome } from "@/screens/driver/navigation";
 import { navigateTo } from "@/services/links";
+import { billOf } from "@/state/bill.mjs";
 import { useDuty } from "@/state/driver-duty";
 import { showMessage } from "@/state/notify";
-
-export const goHome = () => router.dismissTo("/driver");
 
 /** The header, and the warning, that every step of a trip shares. */
 export function TripFrame({ booking, title, subtitle, footer, children }) {
@@ -29,7 +28,7 @@ export function TripFrame({ booking, title, subtitle, footer, children }) {
       back={goHome}
       title={title}
       subtitle={subtitle}
-      right={<Pill label={rupees(booking.fareEstimate)} />}
+      right={<Pill label={rupees(booking.status === "in_progress" ? billOf(booking).due : booking.fareEstimate)} />}
       footer={footer}
     >
       {locationLost && <Notice tone="caution" title={t("driver.locationTitle")} message={t("driver.locationHint")} />}
@@ -57,8 +56,9 @@ export function RiderCard({ booking: { rider, passengers, paymentMethod, pickup,
       <Caption
         icon={User}
         tone="violet"
+        isName
         title={name}
-        subtitle={`${t("driver.passengers", { count: passengers })} · ${t(`common.method.${paymentMethod}`)}`}
+        subtitle={`${t("common.passengers", { count: passengers })} · ${t(`common.method.${paymentMethod}`)}`}
         right={Boolean(rider?.phone) && <CallButton name={name} phone={rider.phone} />}
       />
       <TripEnds pickup={pickup} drop={drop} dropNote={t("driver.tripLength", { distance: distance(distanceKm) })} />

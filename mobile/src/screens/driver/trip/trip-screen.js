@@ -5,11 +5,11 @@ import { useState } from "react";
 import { Awaiting, Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useText } from "@/locales";
+import { goHome } from "@/screens/driver/navigation";
 import { useRouteBooking } from "@/screens/use-route-booking";
 import { AtPickup } from "./at-pickup";
 import { OnTheWay } from "./on-the-way";
 import { ToPickup } from "./to-pickup";
-import { goHome } from "./trip-frame";
 
 export function DriverTripScreen() {
   const t = useText();

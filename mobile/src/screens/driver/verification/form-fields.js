@@ -52,6 +52,7 @@ export function ItemPhoto({ form, item }) {
       label={itemName(item)}
       hint={t(`verification.photoHint.${item}`)}
       photo={form.draft.photos[item]}
+      rejected={form.unfixed.includes(item)}
       onChange={(photo) => form.setPhoto(item, photo)}
       error={form.errorOf(PHOTO_FIELDS[item])}
     />

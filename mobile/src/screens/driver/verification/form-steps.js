@@ -9,9 +9,10 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Icon } from "@/components/icon";
 import { Column } from "@/components/layout";
+import { Problem } from "@/components/problem";
 import { Stepper } from "@/components/stepper";
 import { Text } from "@/components/text";
-import { Choice, Tile } from "@/components/tile";
+import { Tile } from "@/components/tile";
 import { space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { fieldLabel, sectionNamed } from "@/screens/papers/paper-texts";
@@ -51,18 +52,28 @@ function VehicleStep({ form }) {
   const t = useText();
   const { "vehicle.vehicleClass": chosen, "vehicle.seats": seats } = form.draft.typed;
   const choose = (value) => form.type({ "vehicle.vehicleClass": value, "vehicle.seats": String(CLASS_SEATS[value]) });
-  const options = VEHICLE_CLASSES.map((value) => ({ value, label: t(`common.vehicle.${value}`) }));
   const label = fieldLabel("vehicle.vehicleClass");
   const error = form.errorOf("vehicle.vehicleClass");
   return (
     <SectionCard name="vehiclePhoto" subtitle={t("verification.form.ridersSee")}>
       <NumberField form={form} field="vehicle.regNo" placeholder="UP 41 AT 2046" />
-      <Column gap={space.close}>
-        <Text size="small" tone={error ? "danger" : "secondary"} role={error ? "alert" : undefined}>
-          {error || label}
-        </Text>
-        <Choice label={label} options={options.slice(0, 2)} value={chosen} onChange={choose} />
-        <Choice label={label} options={options.slice(2)} value={chosen} onChange={choose} />
+      <Column gap={space.close} role="radiogroup" aria-label={label}>
+        {error ? (
+          <Problem>{error}</Problem>
+        ) : (
+          <Text size="small" tone="secondary">
+            {label}
+          </Text>
+        )}
+        {VEHICLE_CLASSES.map((name) => (
+          <Tile
+            key={name}
+            title={t(`common.vehicle.${name}`)}
+            subtitle={t(`verification.form.models.${name}`)}
+            selected={name === chosen}
+            onPress={() => choose(name)}
+          />
+        ))}
       </Column>
       {Boolean(chosen) && (
         <Stepper
@@ -122,10 +133,6 @@ function ExtrasStep({ form }) {
   const t = useText();
   return (
     <>
-      <Text tone="secondary">{t("verification.form.extras")}</Text>
-      {OPTIONAL_PAPERS.map((paper) => (
-        <OptionalPaper key={paper} form={form} paper={paper} />
-      ))}
       <SectionCard name="upi" subtitle={t("verification.form.upi")}>
         <TypedField
           optional
@@ -137,6 +144,10 @@ function ExtrasStep({ form }) {
           maxLength={PAPER_LIMITS.upiId}
         />
       </SectionCard>
+      <Text tone="secondary">{t("verification.form.extras")}</Text>
+      {OPTIONAL_PAPERS.map((paper) => (
+        <OptionalPaper key={paper} form={form} paper={paper} />
+      ))}
     </>
   );
 }

@@ -14,14 +14,13 @@ import { ProgressBar } from "@/components/progress-bar";
 import { Text } from "@/components/text";
 import { errorText, useText } from "@/locales";
 import { dayAndTime, fullDate } from "@/locales/format";
+import { openForm } from "@/screens/driver/navigation";
 import { expiryText, itemNames, reasonText } from "@/screens/papers/paper-texts";
 import { STANDING_LOOKS } from "@/screens/papers/standing-looks";
 import { useStoredDraft } from "@/state/application-draft";
 import { editedItems, itemOfField, stepOfItem, STEPS } from "@/state/application-form";
 import { useDriverProfile } from "@/state/driver-profile";
 import { usePhotoProgress } from "@/state/queue";
-
-export const openForm = (step) => router.push({ pathname: "/driver/onboarding", params: step ? { step } : {} });
 
 const firstStepOf = (items) => STEPS.find((step) => items.some((item) => stepOfItem(item) === step)) ?? "check";
 

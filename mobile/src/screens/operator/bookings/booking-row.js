@@ -20,7 +20,7 @@ export const pickupTime = (booking) => dayAndTime(booking.scheduledAt ?? booking
 export const carAndParty = (booking) =>
   [
     translate(`common.vehicle.${booking.vehicleClass}`),
-    translate("operator.bookings.passengers", { count: booking.passengers })
+    translate("common.passengers", { count: booking.passengers })
   ].join(" · ");
 
 /** The time left to find a driver, or else the status. */

@@ -66,9 +66,7 @@ function Suitable({ driver, busy, onChoose }) {
   const whereabouts = lastSeenAt
     ? t("operator.drivers.away", { distance: distance(distanceKm), ago: timeAgo(lastSeenAt) })
     : t("operator.drivers.neverSeen");
-  const duty = online
-    ? { tone: "good", label: t("operator.drivers.online") }
-    : { tone: "secondary", label: t("operator.drivers.offline") };
+  const duty = online ? { tone: "good", label: t("driver.online") } : { tone: "secondary", label: t("driver.offline") };
   return (
     <Tile
       title={ratingAvg ? `${name}  ★ ${ratingAvg.toFixed(1)}` : name}

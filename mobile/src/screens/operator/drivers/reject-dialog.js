@@ -8,6 +8,7 @@ import { Dialog } from "@/components/dialog";
 import { Field } from "@/components/field";
 import { Row } from "@/components/layout";
 import { Chips, Pill } from "@/components/pill";
+import { Problem } from "@/components/problem";
 import { Heading, Text } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { space } from "@/design/tokens";
@@ -35,11 +36,7 @@ export function RejectDialog({ busy, error, onReject, onClose }) {
 
   const actions = (
     <>
-      {Boolean(problem) && (
-        <Text size="small" tone="danger" role="alert">
-          {problem}
-        </Text>
-      )}
+      {Boolean(problem) && <Problem>{problem}</Problem>}
       <Button
         kind="danger"
         label={t("verification.reject.confirm")}

@@ -66,6 +66,7 @@ function Review({ driver, now, concerns, isWaiting }) {
     <>
       <Card
         left={<Portrait driver={papers} />}
+        isName
         title={papers.name}
         subtitle={formatPhone(driver.phone)}
         right={<CallButton name={papers.name} phone={driver.phone} />}

@@ -6,7 +6,7 @@ import { Card } from "@/components/card";
 import { Column, Row } from "@/components/layout";
 import { ZoomablePhoto } from "@/components/photo";
 import { Pill } from "@/components/pill";
-import { useIsWide } from "@/components/screen";
+import { useIsWide } from "@/components/screen-size";
 import { Text } from "@/components/text";
 import { size, space } from "@/design/tokens";
 import { useText } from "@/locales";

@@ -1,6 +1,5 @@
 import User from "lucide-react-native/icons/user";
 import { StyleSheet } from "react-native";
-import { formatRegNo } from "@rules/driver-papers.mjs";
 import { Card } from "@/components/card";
 import { Row } from "@/components/layout";
 import { Photo } from "@/components/photo";
@@ -8,6 +7,7 @@ import { Text } from "@/components/text";
 import { VerifiedBadge } from "@/components/verified-badge";
 import { corner, palette, size, space } from "@/design/tokens";
 import { useText } from "@/locales";
+import { numberPlate } from "@/locales/format";
 
 export function DriverCard({ booking: { id, driver, vehicleClass } }) {
   const t = useText();
@@ -23,7 +23,7 @@ export function DriverCard({ booking: { id, driver, vehicleClass } }) {
       <Row wrap style={styles.lower}>
         {Boolean(driver.regNo) && (
           <Text size="title" tone="page" center style={styles.plate}>
-            {formatRegNo(driver.regNo)}
+            {numberPlate(driver.regNo)}
           </Text>
         )}
         {driver.verified && <VerifiedBadge bookingId={id} />}

@@ -8,6 +8,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import SearchX from "lucide-react-native/icons/search-x";
 import Star from "lucide-react-native/icons/star";
 import { Button } from "@/components/button";
+import { CallOfficeTile } from "@/components/call-office-tile";
 import { Card } from "@/components/card";
 import { Notice } from "@/components/notice";
 import { Placeholder } from "@/components/placeholder";
@@ -89,6 +90,7 @@ export function Completed({ booking }) {
         onPress={stars ? undefined : () => router.navigate(`/rider/rate/${id}`)}
       />
       {booking.driver && <DriverCard booking={booking} />}
+      <CallOfficeTile />
     </Screen>
   );
 }

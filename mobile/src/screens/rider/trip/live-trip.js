@@ -1,15 +1,17 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { hasPassed } from "@rules/cancellation.mjs";
 import { instantOf, MINUTE } from "@rules/india-time.mjs";
 import { Button } from "@/components/button";
 import { TripMap } from "@/components/map/trip-map";
 import { Notice } from "@/components/notice";
 import { Screen } from "@/components/screen";
+import { useIsCramped } from "@/components/screen-size";
 import { Text } from "@/components/text";
 import { useText } from "@/locales";
 import { clockTime, duration, timeAgo } from "@/locales/format";
 import { FareApproval } from "@/screens/payments/fare-approval";
 import { TripCharges } from "@/screens/payments/trip-charges";
+import { ShareTripButton } from "@/screens/safety/share-trip-dialog";
 import { SosButton } from "@/screens/safety/sos-button";
 import { useBookingChange } from "@/state/booking-changes";
 import { useAtServerTime, useServerNow } from "@/state/use-server-now";
@@ -19,6 +21,9 @@ import { StartCode } from "./start-code";
 import { TripSummary } from "./trip-summary";
 
 const OLD_POSITION = 2 * MINUTE;
+const LEAST_MAP_HEIGHT = 150;
+// The status bar, the header, the driver, the start code and the buttons.
+const HEIGHT_BESIDES_MAP = 480;
 
 function headline(t, { status, scheduledAt, driver: { etaMin } }, isEtaKnown, isAhead) {
   const eta = isEtaKnown && duration(etaMin * MINUTE);
@@ -37,8 +42,11 @@ export function LiveTrip({ booking }) {
     (now) => Boolean(driver.lastSeenAt) && now - instantOf(driver.lastSeenAt) < OLD_POSITION
   );
   const isAhead = useAtServerTime((now) => instantOf(scheduledAt) - now > (driver.etaMin ?? 0) * MINUTE);
-  // Once the car is here, its plate and the code matter more than the map.
-  const map = <TripMap pickup={pickup} drop={isRiding ? drop : undefined} driver={driver} style={styles.map} />;
+  // The plate and the code matter more than the map once the car is here, or when not all three fit.
+  const isCramped = useIsCramped();
+  const isMapFirst = isRiding || (status === "assigned" && !isCramped);
+  const minHeight = Math.max(LEAST_MAP_HEIGHT, useWindowDimensions().height - HEIGHT_BESIDES_MAP);
+  const map = <TripMap pickup={pickup} drop={isRiding ? drop : undefined} driver={driver} style={{ minHeight }} />;
   return (
     <Screen
       back
@@ -49,12 +57,13 @@ export function LiveTrip({ booking }) {
     >
       <FareApproval booking={booking} />
       <DriverLate booking={booking} />
-      {status !== "arrived" && map}
+      {isMapFirst && map}
       <DriverCard booking={booking} />
       {!isRiding && <StartCode booking={booking} />}
       <TripCharges booking={booking} />
-      {status === "arrived" && map}
+      {!isMapFirst && map}
       <TripSummary booking={booking} />
+      <ShareTripButton booking={booking} />
     </Screen>
   );
 }
@@ -87,6 +96,5 @@ function DriverLate({ booking }) {
 }
 
 const styles = StyleSheet.create({
-  map: { minHeight: 250 },
   age: { top: 0 }
 });

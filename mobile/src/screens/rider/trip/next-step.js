@@ -1,9 +1,8 @@
-import { formatRegNo } from "@rules/driver-papers.mjs";
 import { instantOf } from "@rules/india-time.mjs";
 import { AT_RISK_LEAD, OFFERS_LEAD } from "@rules/schedule.mjs";
 import { Text } from "@/components/text";
 import { useText } from "@/locales";
-import { dayAndTime } from "@/locales/format";
+import { dayAndTime, numberPlate } from "@/locales/format";
 import { useAtServerTime } from "@/state/use-server-now";
 
 /** Where an advance booking with no driver stands: `later`, `looking` or `atRisk`. */
@@ -21,7 +20,7 @@ export function NextStep({ booking }) {
   const stage = useSearchStage(booking);
   const { status, driver, scheduledAt } = booking;
   if (driver) {
-    return <Text size="small" tone="secondary">{`${driver.name} · ${formatRegNo(driver.regNo)}`}</Text>;
+    return <Text size="small" tone="secondary">{`${driver.name} · ${numberPlate(driver.regNo)}`}</Text>;
   }
   if (status !== "requested") return null;
   return (

@@ -8,11 +8,12 @@ import { useText } from "@/locales";
 import { distance, rupees, timeInWords } from "@/locales/format";
 import { passengerLine } from "../booking/passenger-fields";
 
-/** What was booked. */
+/** What was booked. A trip that never ran shows no fare, which would read as a sum to pay. */
 export function TripSummary({ booking, hideTime }) {
   const t = useText();
   const { pickup, drop, scheduledAt, vehicleClass, distanceKm, paymentMethod, fareFinal, fareEstimate, note } = booking;
   const terms = [t(`common.vehicle.${vehicleClass}`), distance(distanceKm), t(`common.method.${paymentMethod}`)];
+  const isCharged = !["cancelled", "no_driver"].includes(booking.status);
   const passenger = passengerLine(booking);
   return (
     <Card gap={space.close}>
@@ -23,7 +24,7 @@ export function TripSummary({ booking, hideTime }) {
       )}
       <TripEnds pickup={pickup} drop={drop} />
       <Divider />
-      <AmountLine label={terms.join(" · ")} value={rupees(fareFinal ?? fareEstimate)} />
+      <AmountLine label={terms.join(" · ")} value={isCharged ? rupees(fareFinal ?? fareEstimate) : ""} />
       {Boolean(passenger) && <Detail>{t("rider.passenger.is", { passenger })}</Detail>}
       {Boolean(note) && <Detail>{t("rider.trip.note", { note })}</Detail>}
     </Card>

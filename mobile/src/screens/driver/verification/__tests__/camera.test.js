@@ -64,7 +64,7 @@ function shot(width, height) {
 }
 
 function LicenceStep() {
-  const form = { ...useApplicationDraft({}), errorOf() {} };
+  const form = { ...useApplicationDraft({}), unfixed: [], errorOf() {} };
   return (
     <>
       <NumberField form={form} field="licenceNo" />
