@@ -49,7 +49,9 @@ test("every key that the code names has a text", () => {
   const keys = ["app", "src"]
     .flatMap((folder) => filesUnder(path.join(MOBILE, folder), /\.m?js$/))
     .flatMap((file) => [...fs.readFileSync(file, "utf8").matchAll(keyLiteral)])
-    .map(([, key]) => key);
+    .map(([, key]) => key)
+    // These are only places in which a notice is looked for.
+    .filter((key) => !key.endsWith(".notices"));
   expect(keys).toContain("common.offline");
   expect(keys.filter((key) => translate(key, { defaultValue: "" }) === "")).toEqual([]);
 });
