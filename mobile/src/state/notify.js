@@ -9,7 +9,7 @@ import { useSession } from "./session";
 
 const TOAST_MS = 5000;
 // Where a type's text may be: here, or beside the other texts of its subject.
-const TEXT_SCOPES = ["notices", "verification.notices", "payments.notices", "profile.notices", "operator.notices"];
+const TEXT_SCOPES = ["notices", "verification.notices", "payments.notices", "operator.notices"];
 // A trip's own screens say these themselves, and a toast would cover the words.
 const SAID_BY_TRIP_SCREENS = [
   "booking_refused",
