@@ -9,6 +9,12 @@ const root = import.meta.dirname;
 const APP = ["mobile/{app,src}/**/*.{js,mjs}"];
 const TESTS = ["**/__tests__/**", "**/testing/**"];
 
+const FOR_SERVICES_ONLY = ["axios", "@react-native-async-storage/async-storage"];
+const LOADED_LATE = ["@gorhom/bottom-sheet", "react-native-gesture-handler", "react-native-reanimated"].map((name) => ({
+  name,
+  message: "The first screen must not wait for this. Use it through components/gestures."
+}));
+
 // This resolver is here for aliases and packages' `exports`; nothing is type-checked.
 const resolver = {
   typescript: {
@@ -82,6 +88,10 @@ export default defineConfig([
   {
     files: ["mobile/app/**", "mobile/src/{screens,components}/**"],
     ignores: TESTS,
-    rules: { "no-restricted-imports": ["error", "axios", "@react-native-async-storage/async-storage"] }
+    rules: { "no-restricted-imports": ["error", ...FOR_SERVICES_ONLY, ...LOADED_LATE] }
+  },
+  {
+    files: ["mobile/src/components/gestures/**"],
+    rules: { "no-restricted-imports": ["error", ...FOR_SERVICES_ONLY] }
   }
 ]);

@@ -1,17 +1,17 @@
 import BottomSheet, { BottomSheetScrollView, useBottomSheet } from "@gorhom/bottom-sheet";
-import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { palette, size, space } from "@/design/tokens";
 import { SheetGround, SheetHandle } from "../sheet-look";
+import { GestureArea } from "./area";
 
 const [LOWERED, RAISED] = [0, 1];
 
 /** Fills its parent. The library's own parts would announce themselves, in English, as sliders. */
-function SheetOverParent({ children, ...props }) {
+function SheetOverParent({ frame: Frame, children, ...props }) {
   return (
-    <GestureHandlerRootView style={styles.overParent}>
+    <Frame style={styles.overParent}>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -22,12 +22,12 @@ function SheetOverParent({ children, ...props }) {
       >
         <BottomSheetScrollView showsVerticalScrollIndicator={false}>{children}</BottomSheetScrollView>
       </BottomSheet>
-    </GestureHandlerRootView>
+    </Frame>
   );
 }
 
 /**
- * Rests at one of two `heights` in a parent of height `room`, starting at the greater, which takes some frames.
+ * Rests at one of two `heights` in a GestureArea of height `room`, starting at the greater, which takes some frames.
  * `onRest` hears "raised" or "lowered".
  */
 export function LowerableSheet({ room, heights, onRest, children }) {
@@ -42,6 +42,7 @@ export function LowerableSheet({ room, heights, onRest, children }) {
   );
   return (
     <SheetOverParent
+      frame={View}
       index={RAISED}
       animatedPosition={top}
       snapPoints={heights}
@@ -59,6 +60,7 @@ export function DismissibleSheet({ onClose, children }) {
   const marginHorizontal = Math.max(0, (useWindowDimensions().width - size.column) / 2);
   return (
     <SheetOverParent
+      frame={GestureArea}
       enablePanDownToClose
       topInset={space.section}
       style={{ marginHorizontal }}

@@ -1,6 +1,7 @@
 import { useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useGestureParts } from "@/components/gestures";
+import { GestureArea } from "@/components/gestures/area";
 import { TripMap } from "@/components/map/trip-map";
 import { HANDLE_HEIGHT, SheetGround } from "@/components/sheet-look";
 import { space } from "@/design/tokens";
@@ -55,7 +56,7 @@ export function VehicleSheet({ trip, options }) {
     />
   );
   return (
-    <View style={styles.room} onLayout={measureRoom}>
+    <GestureArea style={styles.room} onLayout={measureRoom}>
       {isMeasured && mapHeight >= SMALLEST_MAP && (
         <View style={[styles.map, { height: mapHeight }]}>
           <TripMap pickup={trip.pickup} drop={trip.drop} style={styles.fitted} />
@@ -67,7 +68,7 @@ export function VehicleSheet({ trip, options }) {
         </parts.LowerableSheet>
       )}
       {!rest && <Panel onTouched={() => setPanelTouched(true)}>{cards}</Panel>}
-    </View>
+    </GestureArea>
   );
 }
 

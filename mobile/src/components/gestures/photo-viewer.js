@@ -9,9 +9,9 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, space } from "@/design/tokens";
 import { useText } from "@/locales";
-import { IconButton } from "./button";
-import { Row } from "./layout";
-import { Heading } from "./text";
+import { IconButton } from "../button";
+import { Row } from "../layout";
+import { Heading } from "../text";
 
 const MOST_ZOOM = 6;
 const ZOOM_STEP = 1.6;
