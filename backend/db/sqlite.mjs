@@ -102,6 +102,8 @@ export function sqliteDialect(path) {
   file.pragma("synchronous = FULL");
   // "FAST" would leave an erased photo in the file's unused pages.
   file.pragma("secure_delete = ON");
+  // Four times the default: a busy page is then copied from the log to the file a quarter as often.
+  file.pragma("wal_autocheckpoint = 4000");
   // Otherwise the pages that a savepoint may have to restore spill into a file.
   file.pragma("temp_store = MEMORY");
 

@@ -5,7 +5,12 @@ import staticFiles from "@fastify/static";
 import { refusals } from "./refusals.mjs";
 
 const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\./;
-const FOR_GOOD = "public, max-age=31536000, immutable";
+
+function cachingOf(file) {
+  if (HASHED_NAME.test(file)) return "public, max-age=31536000, immutable";
+  // A browser would ask for the icon again at every change of screen.
+  return file === "favicon.ico" ? "public, max-age=86400" : "no-cache";
+}
 
 /** The other hosts that the build was told to call, as scripts/web-build.mjs records them. */
 async function originsCalledBy(webDir, files) {
@@ -56,6 +61,6 @@ export async function webAppRoutes(app, { webDir }) {
     // A script of an older build must fail as missing, not be answered with the page.
     if (!files.has(asked) && /^(_expo|assets)\//.test(asked)) throw refusals.not_found();
     const file = files.has(asked) ? asked : "index.html";
-    return reply.header("cache-control", HASHED_NAME.test(file) ? FOR_GOOD : "no-cache").sendFile(file);
+    return reply.header("cache-control", cachingOf(file)).sendFile(file);
   });
 }

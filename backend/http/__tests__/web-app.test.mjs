@@ -10,6 +10,7 @@ const PAGE = `<!doctype html><div id="root"></div>${" ".repeat(2000)}`;
 const SCRIPT = `_expo/static/js/web/entry-${"a1".repeat(16)}.js`;
 const BUILD = {
   "index.html": PAGE,
+  "favicon.ico": "icon",
   [SCRIPT]: "start()",
   [`${SCRIPT}.br`]: brotliCompressSync("start()"),
   "build.json": JSON.stringify({ origins: ["https://sentry.example.org"] }),
@@ -42,6 +43,11 @@ test("a script goes out precompressed and is cached for good; one of an older bu
   assert.match(headers["cache-control"], /immutable/);
   assert.equal((await get(`/app/${SCRIPT}`)).body, "start()");
   assert.equal((await get(`/app/${SCRIPT.replace("a1", "b2")}`)).statusCode, 404);
+});
+
+test("the icon is kept for a day", async (t) => {
+  const get = await serveBuild(t);
+  assert.equal((await get("/app/favicon.ico")).headers["cache-control"], "public, max-age=86400");
 });
 
 test("the page may call only this server and the build's Sentry, and the API carries no such headers", async (t) => {
