@@ -6,34 +6,45 @@ const SEPARATORS = [",", ";", "\t", "|"];
 const MOST_LINES_ABOVE_HEADER = 20;
 const LONGEST_ROW_BYTES = 20_000;
 
+// Compared after `foldHeader`, so "village" also stands for "Name of the Village".
 const HEADERS = {
-  name: "name, place, place name, village, village name, habitation, habitation name, market, market name, नाम, गाँव",
-  nameHi: "name hi, name hindi, hindi, hindi name, name in hindi, हिंदी नाम, हिन्दी नाम",
-  block: "block, block name, tehsil, taluk, taluka, ब्लॉक, प्रखंड, तहसील",
-  district: "district, district name, ज़िला, जिला",
-  state: "state, state name, राज्य",
+  name: "name, english, place, village, village english, habitation, market, नाम, गाँव, ग्राम",
+  nameHi: "hi, hindi, village hindi, village local, हिंदी, नाम",
+  block: "block, tehsil, tahsil, taluk, taluka, sub-district, ब्लॉक, प्रखंड, विकास खंड, तहसील",
+  district: "district, distt, ज़िला, जिला, ज़िले, जिले, जनपद",
+  state: "state, राज्य",
   kind: "kind, type, प्रकार",
   lat: "lat, latitude, latitude (°N), अक्षांश",
   lng: "lng, lon, long, longitude, longitude (°E), देशांतर",
   pin: "pin, pin code, पिन, पिन कोड",
   population: "population, जनसंख्या, आबादी"
 };
+const FILLER_WORDS = ["name", "of", "the", "in", "नाम", "का", "में"];
 
-const foldHeader = (header) =>
-  header
+// What people and spreadsheets put in a cell that has no value. "Nan" is left out: it is also a village's name.
+const NO_VALUE = /^([-–—]+|n[./]?a\.?|nil|null|#n\/a|#[\w/]+[!?])$/i;
+
+function foldHeader(header) {
+  const words = header
     .normalize("NFC")
+    .replace(/(?<=[a-z])(?=name)|(?<=name)(?=[a-z])/gi, " ")
     .toLowerCase()
-    // गाँव is as often written गांव.
-    .replaceAll("\u0901", "\u0902")
-    .replace(/[^\p{L}\p{M}\d]/gu, "");
+    // गाँव is as often written गांव, and खंड as खण्ड.
+    .replace(/\u0901|[नण]\u094d/g, "\u0902")
+    .split(/[^\p{L}\p{M}\d]+/u);
+  return words.filter((word) => !FILLER_WORDS.includes(word)).join("") || words.join("");
+}
 
 function columnsIn(cells) {
   const headers = cells.map(foldHeader);
-  const columns = Object.entries(HEADERS).map(([field, spellings]) => {
+  const columns = {};
+  for (const [field, spellings] of Object.entries(HEADERS)) {
     const found = spellings.split(",").map((spelling) => headers.indexOf(foldHeader(spelling)));
-    return [field, found.find((at) => at >= 0)];
-  });
-  return Object.fromEntries(columns.filter(([, at]) => at !== undefined));
+    // नाम is the name where it stands alone, and the Hindi name beside an English one.
+    const free = found.find((at) => at >= 0 && at !== columns.name);
+    if (free !== undefined) columns[field] = free;
+  }
+  return columns;
 }
 
 function recordsOf(file, options) {
@@ -71,7 +82,7 @@ export async function* readPlaceFile(file) {
   try {
     for await (const { record, info } of recordsOf(file, { delimiter })) {
       if (info.lines <= headerLine || !record.some(Boolean)) continue;
-      const cells = Object.fromEntries(fields.map(([field, at]) => [field, record[at] ?? ""]));
+      const cells = Object.fromEntries(fields.map(([field, at]) => [field, (record[at] ?? "").replace(NO_VALUE, "")]));
       yield { line: info.lines, cells, overflows: record.slice(width).some(Boolean) };
     }
   } catch (error) {

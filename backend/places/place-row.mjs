@@ -66,7 +66,7 @@ export function placeOfRow({ cells, overflows }, defaultKind) {
   const kind = cells.kind ? KINDS.get(phoneticKey(cleanName(cells.kind))) : (defaultKind ?? kindFromName(name));
   if (!kind) return { problem: `the kind ${quote(cells.kind)} is not one of ${PLACE_KINDS.join(", ")}` };
 
-  // These two only help the search, so a cell such as "NA" does not cost the row.
+  // These two only help the search, so a cell such as "unknown" does not cost the row.
   const [pin, population] = [digitsIn(cells.pin), digitsIn(cells.population)];
   return {
     place: {

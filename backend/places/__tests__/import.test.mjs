@@ -55,6 +55,8 @@ test("a file reads the same however a spreadsheet saved it", async () => {
     "other order": eachLine((cells) => cells.toReversed()),
     "quotes and padding": eachLine((cells) => cells.map((cell) => ` " ${cell} " `)),
     "other headers": CLEAN.replace(/.+/, "Village Name,TEHSIL,ज़िला,State,आबादी,Latitude (°N),Longitude (°E)"),
+    "headers as phrases": CLEAN.replace("name,block,district", "Name of the Village,Sub-District Name,DISTRICTNAME"),
+    "headers of a Hindi list": CLEAN.replace(/.+/, "गाँव का नाम,विकास खण्ड,जनपद,राज्य का नाम,जनसंख्या,अक्षांश,देशान्तर"),
     "the other nasal mark in a header": CLEAN.replace("name", "गांव"),
     "terminal colours": CLEAN.replace("Mandi", "\u001b[32mMandi\u001b[0m"),
     "a kind in full-width letters": CLEAN.replace("name,", "kind,name,")
@@ -63,6 +65,24 @@ test("a file reads the same however a spreadsheet saved it", async () => {
     "grouped digits": CLEAN.replace("1200", '"1,200"')
   };
   for (const [name, content] of Object.entries(variants)) assert.deepEqual(await placesIn(content), expected, name);
+});
+
+test("a Hindi column beside the English one is the Hindi name", async () => {
+  const headers = ["name,नाम", "name,nameHi", "name,हिन्दी नाम", "Village Name (In English),Village Name (In Local)"];
+  for (const header of headers) {
+    const [{ place }] = await placesIn(`${header},lat,lng\nPurwa,पुरवा,26.9,81.2`);
+    assert.deepEqual([place.name, place.nameHi], ["Purwa", "पुरवा"], header);
+  }
+});
+
+test("a mark for no value reads as an empty cell", async () => {
+  const filledWith = (mark) =>
+    placesIn(`lat,lng,name,name_hi,block,district,state,kind\n26.9,81.2,Purwa${`,${mark}`.repeat(5)}\n27,81,${mark}`);
+  const expected = await filledWith("");
+  assert.deepEqual([expected[0].place.district, expected[1].problem], [null, "it has no name"]);
+  for (const mark of ["-", "NA", "n/a", "N.A.", "Nil", "NULL", "#N/A", "#REF!", "#NAME?"]) {
+    assert.deepEqual(await filledWith(mark), expected, mark);
+  }
 });
 
 test("an import takes effect with the next sweep, and a market is found by its block", async (t) => {
