@@ -3,7 +3,9 @@ import test from "node:test";
 import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 import { HOUR, MINUTE } from "../../rules/india-time.mjs";
+import { transact } from "../db/transact.mjs";
 import { iso } from "../http/schemas.mjs";
+import { notify } from "../notifications/notify.mjs";
 import { startWorld } from "../testing/world.mjs";
 
 const ON_POSTGRES = { skip: !process.env.TEST_DATABASE_URL && "SQLite has no row locks" };
@@ -20,15 +22,21 @@ async function isAnyoneWaiting(db) {
   return (await waiting.execute(db)).rows.length > 0;
 }
 
+/** Gives, once it is one or the other, whether `work` is waiting for a lock and not done. */
+async function waitsForLock(db, work) {
+  let isDone = false;
+  Promise.allSettled([work]).then(() => (isDone = true));
+  while (!isDone && !(await isAnyoneWaiting(db))) await setImmediate();
+  return !isDone;
+}
+
 /** Holds the row `first`, and checks that `request` waits for it without having taken the row `second`. */
 async function assertLockOrder({ ctx: { db } }, first, second, request) {
   let answer;
-  let isAnswered = false;
   await db.transaction().execute(async (holder) => {
     await lock(holder, first).execute();
-    answer = request().finally(() => (isAnswered = true));
-    while (!isAnswered && !(await isAnyoneWaiting(db))) await setImmediate();
-    assert.equal(isAnswered, false);
+    answer = request();
+    assert.equal(await waitsForLock(db, answer), true);
     assert.equal((await lock(holder, second).skipLocked().execute()).length, 1);
   });
   return answer;
@@ -79,5 +87,24 @@ test("changing a fee locks the trip that carries it first", ON_POSTGRES, async (
   const { booking: trip } = await world.trip("completed", { rider });
   await assertLockOrder(world, ["bookings", trip.id], ["payments", fee.id], () =>
     operator.post(`/operator/payments/${fee.id}/waive`, { reason: "Goodwill" })
+  );
+});
+
+test("a notification is not passed over for a later one that commits sooner", ON_POSTGRES, async (t) => {
+  const world = await startWorld(t);
+  const operator = await world.operator();
+  await notify(world.ctx, operator.id, "seen");
+  let later, seen;
+  await transact(world.ctx, async (slow) => {
+    await notify(slow, operator.id, "first");
+    later = transact(world.ctx, (quick) => notify(quick, operator.id, "second"));
+    await waitsForLock(world.ctx.db, later);
+    seen = (await operator.get("/notifications")).items;
+  });
+  await later;
+  const { items } = await operator.get(`/notifications?after=${seen.at(-1).id}`);
+  assert.deepEqual(
+    [...seen, ...items].map(({ type }) => type),
+    ["seen", "first", "second"]
   );
 });

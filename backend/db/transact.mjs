@@ -1,4 +1,4 @@
-import { SqliteAdapter } from "kysely";
+import { sql, SqliteAdapter } from "kysely";
 import { createGroupCommit } from "./group-commit.mjs";
 
 const DEADLOCK = "40P01";
@@ -14,11 +14,12 @@ const retryingDeadlocks = (db) => async (work) => {
   }
 };
 
+const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
 const runners = new WeakMap();
 
 function runnerOf(db) {
-  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter;
-  if (!runners.has(db)) runners.set(db, isSqlite ? createGroupCommit(db) : retryingDeadlocks(db));
+  if (!runners.has(db)) runners.set(db, isSqlite(db) ? createGroupCommit(db) : retryingDeadlocks(db));
   return runners.get(db);
 }
 
@@ -32,4 +33,9 @@ export async function transact(ctx, work) {
     const now = ctx.now();
     return work({ ...ctx, db, now: () => now });
   });
+}
+
+/** Waits for `key`, and holds it until the transaction ends. SQLite's transactions take turns anyway. */
+export async function takeTurn({ db }, key) {
+  if (!isSqlite(db)) await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
 }
