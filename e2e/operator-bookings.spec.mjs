@@ -1,6 +1,7 @@
+import { confirm } from "../backend/payments/__tests__/helpers.mjs";
 import { northOfPickup } from "../backend/testing/samples.mjs";
 import { DAY, HOUR, MINUTE } from "../rules/india-time.mjs";
-import { button, expect, field, option, see, snap, tab, test } from "./support/fixtures.mjs";
+import { button, expect, field, option, see, snap, tab, test, text } from "./support/fixtures.mjs";
 
 const LAPTOP = { width: 1280, height: 800 };
 
@@ -28,6 +29,7 @@ test("the operator assigns an advance booking on a phone", async ({ world, open 
   await snap(page, "operator-unassigned");
   await button(page, /At risk/).click();
   await see(page, "Another class of vehicle");
+  await see(page, "98000 00002 · UP 41 AT 0002");
   await snap(page, "operator-booking");
   await expect(button(page, /^Assign /)).toHaveCount(2);
   await expect(button(page, /^Assign /).first()).toHaveAccessibleName("Assign Near Driver");
@@ -105,4 +107,57 @@ test("the operator closes a stuck trip and reads the driver's report, in Hindi",
   await see(page, "ड्राइवर का फ़ोन बंद था");
   await snap(page, "operator-closed-hi");
   expect(await rider.get(`/bookings/${booking.id}`)).toMatchObject({ status: "completed", fareFinal: 460 });
+});
+
+test("a reason outlives a failed cancellation or suspension", async ({ world, open }) => {
+  const { driver, booking } = await world.trip();
+  const actions = [
+    [`booking/${booking.id}`, "close", "Cancel the booking", "Yes, cancel it"],
+    [`driver/${driver.id}`, "suspend", "Suspend", "Suspend"]
+  ];
+  for (const [screen, request, label, confirmLabel] of actions) {
+    const page = await open(await world.operator(), { path: `/operator/${screen}` });
+    const dialog = page.getByRole("dialog");
+    await page.route(`**/${request}`, (route) => route.abort());
+    await button(page, label).click();
+    await field(dialog, /^Reason/).fill("The driver was drunk");
+    await button(dialog, confirmLabel).click();
+    await expect(dialog).toContainText("No connection.");
+    await snap(page, `operator-${request}-failed`);
+
+    await page.unrouteAll();
+    await button(dialog, confirmLabel).click();
+    await expect(dialog).toBeHidden();
+    await see(page, "The driver was drunk");
+  }
+});
+
+test("an SOS that is dealt with stops asking for a call", async ({ world, open }) => {
+  const { rider, booking } = await world.trip("in_progress");
+  await rider.post(`/bookings/${booking.id}/sos`, {});
+  const page = await open(await world.operator(), { path: `/operator/booking/${booking.id}` });
+  await see(page, "Call the rider now.");
+  await button(page, "Mark as dealt with").click();
+  await expect(text(page, "Call the rider now.")).toBeHidden();
+
+  await world.advance(MINUTE);
+  await rider.post(`/bookings/${booking.id}/sos`, {});
+  await see(page, "Call the rider now.");
+  await expect(button(page, "Mark as dealt with")).toBeVisible();
+});
+
+test("the books on a laptop follow a payment that is made while they are open", async ({ world, open }) => {
+  const trip = await world.trip("completed");
+  const page = await open(await world.operator(), { path: "/operator/payments", viewport: LAPTOP });
+  await see(page, "Choose a payment");
+  await option(page, "Refunded").click();
+  await see(page, "No payments here");
+  await expect(text(page, "Choose a payment")).toBeHidden();
+
+  await option(page, "All").click();
+  await option(page, /Zaidpur.*Unpaid/).click();
+  await expect(button(page, "Mark settled")).toBeVisible();
+  await confirm(trip, 460);
+  await expect(button(page, "Refund")).toBeVisible();
+  await expect(option(page, /Zaidpur.*Cash/)).toBeChecked();
 });

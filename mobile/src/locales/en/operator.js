@@ -30,17 +30,21 @@ export const operator = {
     driver_late: { title: "Driver is late", advice: "Over 20 minutes late. Call the driver, or change them." },
     driver_silent: { title: "Driver is silent", advice: "No position for 5 minutes. Call the driver." },
     overdue: { title: "Running far too long", advice: "Call both. If the trip is over, close it." },
-    ended_far: { title: "Ended far from the drop", advice: "Ask the rider. If it was cut short, lower the payment." },
+    ended_far: {
+      title: "Ended far from the drop",
+      advice: "Ask the rider. If it was cut short, lower or refund the fare."
+    },
     reported: { title: "Driver's report", advice: "Work done without signal could not be applied. See the history." }
   },
   booking: {
     title: "Booking",
     lastSeen: "Last position, %{ago}: %{at}",
-    replaced: "The driver dropped out, so this trip goes on as a new booking.",
+    replaced: "This driver is off the trip, which goes on as a new booking.",
     openReplacement: "Open the new booking",
     openEarlier: "See the earlier driver's booking",
     payment: "Payment of %{amount}",
-    paymentHint: "See, lower, waive or settle it"
+    unpaidHint: "Unpaid. Lower, waive or settle it",
+    paidHint: "See its bill, history and refunds"
   },
   drivers: {
     title: "Choose a driver",
@@ -83,7 +87,7 @@ export const operator = {
     cancelled: {
       button: "Cancel the booking",
       question: "Cancel this booking?",
-      effect: "The rider pays nothing, and is told by SMS that no car will come.",
+      effect: "The rider pays nothing, and is told by SMS.",
       confirm: "Yes, cancel it"
     },
     review: "Mark as dealt with"

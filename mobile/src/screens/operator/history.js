@@ -3,6 +3,7 @@ import { Column, Row } from "@/components/layout";
 import { Heading, Text } from "@/components/text";
 import { useText } from "@/locales";
 import { dayAndTime, rupees } from "@/locales/format";
+import { dotted } from "./texts";
 
 /** What has happened to a driver, a booking or a payment. */
 export function HistoryCard({ children }) {
@@ -31,7 +32,7 @@ export function HistoryEntry({ title, tone, amount, at, details, children }) {
         )}
       </Row>
       <Text size="small" tone="muted">
-        {[dayAndTime(at), ...details].filter(Boolean).join(" · ")}
+        {dotted(dayAndTime(at), ...details)}
       </Text>
       {children}
     </Column>

@@ -11,49 +11,51 @@ import { dayAndTime } from "@/locales/format";
 import { serverNow } from "@/services/clock";
 import { showMessage } from "@/state/notify";
 import { useBookingAction } from "@/state/operator-bookings";
+import { ReasonDialog } from "../reason-dialog";
 import { DriverChoices } from "./driver-choices";
 
 export function BookingActions({ booking, onOpen }) {
   const t = useText();
   const action = useBookingAction(booking.id);
   const [changingDriver, setChangingDriver] = useState(false);
+  const [question, setQuestion] = useState(null);
   if (isFinished(booking)) return null;
 
   const canReassign = !needsDriver(booking) && canBecome(booking.status, "cancelled");
   const canComplete = isActive(booking, serverNow()) && canBecome(booking.status, "completed", { stuck: true });
 
-  async function assign({ userId, name }) {
-    const kind = canReassign ? "reassign" : "assign";
-    const when = dayAndTime(booking.scheduledAt ?? serverNow());
-    const answer = await confirm({
-      title: t(`operator.actions.${kind}.question`, { name }),
-      message: t(`operator.actions.${kind}.effect`, { name, when }),
-      confirmLabel: t(`operator.actions.${kind}.confirm`),
-      reasonLabel: canReassign ? t("operator.actions.reason") : undefined
-    });
-    if (!answer) return;
-    // Naming the driver that was on screen keeps this from displacing one who accepted meanwhile.
-    const body = {
-      driverId: userId,
-      replacesDriverId: booking.driverId ?? null,
-      ...(canReassign && { reason: answer })
-    };
-    const assigned = await action.run("assign", body);
-    if (!assigned) return;
-    showMessage(t("operator.actions.assigned", { name }));
-    onOpen(assigned.id);
+  const wordsOf = (name, values) => ({
+    title: t(`operator.actions.${name}.question`, values),
+    message: t(`operator.actions.${name}.effect`, values),
+    confirmLabel: t(`operator.actions.${name}.confirm`)
+  });
+
+  function askWhy(asked) {
+    action.reset();
+    setQuestion(asked);
   }
 
-  async function close(outcome) {
-    const reason = await confirm({
-      title: t(`operator.actions.${outcome}.question`),
-      message: t(`operator.actions.${outcome}.effect`),
-      confirmLabel: t(`operator.actions.${outcome}.confirm`),
-      reasonLabel: t("operator.actions.reason"),
-      danger: outcome === "cancelled"
-    });
-    if (reason) await action.run("close", { outcome, reason });
+  async function choose({ userId, name }) {
+    async function assign(reason) {
+      // Naming the driver that was on screen keeps this from displacing one who accepted meanwhile.
+      const body = { driverId: userId, replacesDriverId: booking.driverId ?? null, reason };
+      const assigned = await action.run("assign", body);
+      if (!assigned) return false;
+      showMessage(t("operator.actions.assigned", { name }));
+      onOpen(assigned.id);
+      return true;
+    }
+    const values = { name, when: dayAndTime(booking.scheduledAt ?? serverNow()) };
+    if (canReassign) askWhy({ ...wordsOf("reassign", values), onSubmit: assign });
+    else if (await confirm(wordsOf("assign", values))) await assign();
   }
+
+  const close = (outcome) =>
+    askWhy({
+      ...wordsOf(outcome),
+      danger: outcome === "cancelled",
+      onSubmit: (reason) => action.run("close", { outcome, reason })
+    });
 
   const buttonFor = (name, icon, onPress, kind = "secondary") => (
     <Button
@@ -68,21 +70,25 @@ export function BookingActions({ booking, onOpen }) {
     <>
       {canReassign && !changingDriver && buttonFor("reassign", Repeat, () => setChangingDriver(true))}
       {(needsDriver(booking) || (canReassign && changingDriver)) && (
-        <DriverChoices bookingId={booking.id} busy={action.busy} onChoose={assign} />
+        <DriverChoices bookingId={booking.id} busy={action.busy} onChoose={choose} />
       )}
       {canComplete && buttonFor("completed", CircleCheck, () => close("completed"))}
       {buttonFor("cancelled", X, () => close("cancelled"), "danger")}
+      {question && (
+        <ReasonDialog
+          {...question}
+          label={t("operator.actions.reason")}
+          write={action}
+          onClose={() => setQuestion(null)}
+        />
+      )}
     </>
   );
 }
 
-/** Shown until an operator's review follows the last thing that flagged the booking. */
-export function ReviewButton({ booking, events }) {
+export function ReviewButton({ id }) {
   const t = useText();
-  const action = useBookingAction(booking.id);
-  const flagging = ["sos", "reported", booking.flags.includes("ended_far") && "completed"];
-  const last = events?.findLast(({ kind }) => kind === "reviewed" || flagging.includes(kind));
-  if (!last || last.kind === "reviewed") return null;
+  const action = useBookingAction(id);
   return (
     <Button icon={Check} label={t("operator.actions.review")} busy={action.busy} onPress={() => action.run("review")} />
   );

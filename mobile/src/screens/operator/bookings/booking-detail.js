@@ -19,10 +19,11 @@ import { coordinates } from "@/screens/safety/trip-message";
 import { useBookingHistory, useOperatorBooking } from "@/state/operator-bookings";
 import { useServerNow } from "@/state/use-server-now";
 import { Person } from "../person";
+import { dotted } from "../texts";
 import { BookingActions, ReviewButton } from "./booking-actions";
 import { BookingHistory } from "./booking-history";
 import { carAndParty, pickupTime, Standing } from "./booking-row";
-import { flagLook } from "./flags";
+import { flagLook, reviewOf } from "./flags";
 
 /** All that an operator can see of a booking and do with it. `onOpen(id)` moves to its replacement, or back. */
 export function BookingDetail({ id, onOpen }) {
@@ -34,16 +35,12 @@ export function BookingDetail({ id, onOpen }) {
 function Loaded({ booking, onOpen }) {
   const t = useText();
   const history = useBookingHistory(booking);
-  const { replacedById, replacesId } = booking;
+  const events = history.data?.items;
+  const { flags, payment, replacedById, replacesId } = booking;
   return (
     <>
-      {booking.flags.map((flag) => (
-        <Notice
-          key={flag}
-          {...flagLook(flag)}
-          title={t(`operator.flags.${flag}.title`)}
-          message={t(`operator.flags.${flag}.advice`)}
-        />
+      {flags.map((flag) => (
+        <FlagNotice key={flag} flag={flag} isDone={reviewOf(flag, events) === "done"} />
       ))}
       {replacedById && (
         <Notice message={t("operator.booking.replaced")}>
@@ -53,15 +50,15 @@ function Loaded({ booking, onOpen }) {
       <TripCard booking={booking} />
       <People booking={booking} />
       {booking.driver?.lastSeenAt && <Whereabouts booking={booking} />}
-      {booking.payment && (
+      {payment && (
         <Tile
           icon={Wallet}
-          title={t("operator.booking.payment", { amount: rupees(booking.payment.amount) })}
-          subtitle={t("operator.booking.paymentHint")}
+          title={t("operator.booking.payment", { amount: rupees(payment.amount) })}
+          subtitle={t(payment.status === "pending" ? "operator.booking.unpaidHint" : "operator.booking.paidHint")}
           onPress={() => router.push(`/operator/payment/${booking.id}`)}
         />
       )}
-      <ReviewButton booking={booking} events={history.data?.items} />
+      {flags.some((flag) => reviewOf(flag, events) === "waiting") && <ReviewButton id={booking.id} />}
       <BookingActions booking={booking} onOpen={onOpen} />
       <BookingHistory history={history} cancelCause={booking.cancelCause} />
       {replacesId && (
@@ -71,9 +68,16 @@ function Loaded({ booking, onOpen }) {
   );
 }
 
+function FlagNotice({ flag, isDone }) {
+  const t = useText();
+  const title = t(`operator.flags.${flag}.title`);
+  if (isDone) return <Notice tone="good" title={title} message={t("operator.events.reviewed")} />;
+  return <Notice {...flagLook(flag)} title={title} message={t(`operator.flags.${flag}.advice`)} />;
+}
+
 function TripCard({ booking }) {
   const t = useText();
-  const terms = [distance(booking.distanceKm), t(`common.method.${booking.paymentMethod}`)];
+  const terms = dotted(distance(booking.distanceKm), t(`common.method.${booking.paymentMethod}`));
   return (
     <Card gap={space.close}>
       <Row wrap style={styles.apart}>
@@ -83,7 +87,7 @@ function TripCard({ booking }) {
       <TripEnds pickup={booking.pickup} drop={booking.drop} />
       <Divider />
       <Text tone="secondary">{carAndParty(booking)}</Text>
-      <AmountLine label={terms.join(" · ")} amount={booking.fareFinal ?? booking.fareEstimate} />
+      <AmountLine label={terms} amount={booking.fareFinal ?? booking.fareEstimate} />
       {Boolean(booking.note) && (
         <Text size="small" tone="secondary">
           {t("common.note", { note: booking.note })}

@@ -5,6 +5,7 @@ import { space } from "@/design/tokens";
 import { translate, useText } from "@/locales";
 import { clockTime, rupees } from "@/locales/format";
 import { HistoryCard, HistoryEntry, Remark } from "../history";
+import { dotted } from "../texts";
 import { readWorkReport } from "./work-report";
 
 const PROOF_SIZE = { width: 96, height: 72 };
@@ -45,9 +46,7 @@ function WorkReport({ text }) {
       {steps.map(({ type, at, amount, method, photoUrl }, position) => (
         <Column key={position} gap={space.tight}>
           <Remark>
-            {[clockTime(at), named("steps", type), amount && rupees(amount), method && named("methods", method)]
-              .filter(Boolean)
-              .join(" · ")}
+            {dotted(clockTime(at), named("steps", type), amount && rupees(amount), method && named("methods", method))}
           </Remark>
           {photoUrl && <ZoomablePhoto url={photoUrl} label={named("steps", type)} style={PROOF_SIZE} />}
         </Column>

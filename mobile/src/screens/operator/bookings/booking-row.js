@@ -10,6 +10,7 @@ import { space } from "@/design/tokens";
 import { translate, useText } from "@/locales";
 import { dayAndTime, duration, rupees } from "@/locales/format";
 import { useServerNow } from "@/state/use-server-now";
+import { dotted } from "../texts";
 import { flagLook } from "./flags";
 
 const TICK_MS = 10_000;
@@ -18,10 +19,10 @@ const MINUTES_MATTER_WITHIN = 2 * HOUR;
 export const pickupTime = (booking) => dayAndTime(booking.scheduledAt ?? booking.createdAt);
 
 export const carAndParty = (booking) =>
-  [
+  dotted(
     translate(`common.vehicle.${booking.vehicleClass}`),
     translate("common.passengers", { count: booking.passengers })
-  ].join(" · ");
+  );
 
 /** The time left to find a driver, or else the status. */
 export function Standing({ booking }) {
@@ -35,7 +36,7 @@ export function Standing({ booking }) {
 
 export function BookingRow({ booking, selected, onPress }) {
   const t = useText();
-  const details = [carAndParty(booking), rupees(booking.fareFinal ?? booking.fareEstimate), booking.driver?.name];
+  const details = dotted(carAndParty(booking), rupees(booking.fareFinal ?? booking.fareEstimate), booking.driver?.name);
   return (
     <Tile selected={selected} onPress={onPress} style={styles.tile}>
       <Row wrap style={styles.apart}>
@@ -44,7 +45,7 @@ export function BookingRow({ booking, selected, onPress }) {
       </Row>
       <TripEnds brief pickup={booking.pickup} drop={booking.drop} />
       <Text size="small" tone="muted">
-        {details.filter(Boolean).join(" · ")}
+        {details}
       </Text>
       {booking.flags.length > 0 && (
         <Row wrap>

@@ -7,12 +7,12 @@ import { useState } from "react";
 import { Button } from "@/components/button";
 import { List } from "@/components/list";
 import { Chips } from "@/components/pill";
-import { Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useIsWide } from "@/components/screen-size";
 import { useText } from "@/locales";
 import { shortPlace } from "@/locales/format";
 import { useBookingLists } from "@/state/operator-bookings";
+import { NothingOpen } from "../nothing-open";
 import { BookingDetail } from "./booking-detail";
 import { BookingRow } from "./booking-row";
 import { flagLook } from "./flags";
@@ -36,7 +36,7 @@ export function BookingsScreen() {
   const detail = openId ? (
     <BookingDetail key={openId} id={openId} onOpen={setOpenId} />
   ) : (
-    <Placeholder icon={MousePointerClick} title={t("operator.bookings.choose")} />
+    <NothingOpen list={lists[view]} icon={MousePointerClick} title={t("operator.bookings.choose")} />
   );
 
   return (
@@ -50,6 +50,7 @@ export function BookingsScreen() {
     >
       <Chips label={t("common.tabs.bookings")} options={views} value={view} onChange={setView} />
       <List
+        key={view}
         query={lists[view]}
         header={
           view !== "flagged" &&

@@ -7,13 +7,16 @@ import { Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { Pill } from "@/components/pill";
 import { Awaiting } from "@/components/placeholder";
+import { useIsCramped } from "@/components/screen-size";
 import { SearchField } from "@/components/search-field";
 import { Heading, Text } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { space } from "@/design/tokens";
 import { translate, useText } from "@/locales";
-import { distance, numberPlate, timeAgo } from "@/locales/format";
+import { distance, timeAgo } from "@/locales/format";
 import { useCandidates } from "@/state/operator-bookings";
+import { useAfterPause } from "@/state/use-after-pause";
+import { dotted, phoneText, plateText, unbroken } from "../texts";
 
 const SHOWN_AT_FIRST = 5;
 
@@ -22,7 +25,8 @@ export function DriverChoices({ bookingId, busy, onChoose }) {
   const t = useText();
   const [typed, setTyped] = useState("");
   const [showsAll, setShowsAll] = useState(false);
-  const query = useCandidates(bookingId, typed.trim());
+  const q = useAfterPause(typed.trim());
+  const query = useCandidates(bookingId, q);
   const drivers = query.data?.items;
   const shown = showsAll ? drivers : drivers?.slice(0, SHOWN_AT_FIRST);
   const unsuitable = shown?.filter(({ problem }) => problem);
@@ -33,7 +37,7 @@ export function DriverChoices({ bookingId, busy, onChoose }) {
       <SearchField label={t("operator.drivers.search")} value={typed} onChangeText={setTyped} />
       {!drivers && <Awaiting query={query} />}
       {drivers?.every(({ problem }) => problem) && (
-        <Notice tone="caution" message={typed.trim() ? t("operator.drivers.noMatch") : t("operator.drivers.none")} />
+        <Notice tone="caution" message={q ? t("operator.drivers.noMatch") : t("operator.drivers.none")} />
       )}
       {shown
         ?.filter(({ problem }) => !problem)
@@ -56,31 +60,33 @@ export function DriverChoices({ bookingId, busy, onChoose }) {
 }
 
 const vehicleOf = ({ vehicleClass, seats, regNo }) =>
-  [translate(`common.vehicle.${vehicleClass}`), translate("common.seats", { count: seats }), numberPlate(regNo)].join(
-    " · "
-  );
+  dotted(translate(`common.vehicle.${vehicleClass}`), translate("common.seats", { count: seats }), plateText(regNo));
 
 function Suitable({ driver, busy, onChoose }) {
   const t = useText();
-  const { name, online, ratingAvg, distanceKm, lastSeenAt } = driver;
+  const isCramped = useIsCramped();
+  const { name, phone, regNo, online, ratingAvg, distanceKm, lastSeenAt } = driver;
   const whereabouts = lastSeenAt
     ? t("operator.drivers.away", { distance: distance(distanceKm), ago: timeAgo(lastSeenAt) })
     : t("operator.drivers.neverSeen");
-  const duty = online ? { tone: "good", label: t("driver.online") } : { tone: "secondary", label: t("driver.offline") };
+  const duty = <Pill tone={online ? "good" : "secondary"} label={t(online ? "driver.online" : "driver.offline")} />;
+  // The number is written out because a laptop cannot dial it.
+  const numbers = dotted(phoneText(phone), plateText(regNo));
   return (
     <Tile
-      title={ratingAvg ? `${name}  ★ ${ratingAvg.toFixed(1)}` : name}
-      subtitle={`${numberPlate(driver.regNo)}\n${whereabouts}`}
-      right={<Pill {...duty} />}
+      title={ratingAvg ? `${name}  ${unbroken(`★ ${ratingAvg.toFixed(1)}`)}` : name}
+      subtitle={`${numbers}\n${whereabouts}`}
+      right={!isCramped && duty}
       style={styles.tile}
     >
+      {isCramped && duty}
       <Row even>
         <Button
           kind="secondary"
-          icon={Phone}
+          icon={!isCramped && Phone}
           label={t("common.call")}
           aria-label={t("common.callPerson", { name })}
-          onPress={() => call(driver.phone)}
+          onPress={() => call(phone)}
         />
         <Button
           label={t("operator.actions.assign.confirm")}

@@ -8,10 +8,12 @@ import { Button } from "@/components/button";
 import { confirm } from "@/components/confirm";
 import { Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
+import { useIsCramped } from "@/components/screen-size";
 import { useText } from "@/locales";
 import { expiryText } from "@/screens/papers/paper-texts";
 import { useDriverDecision } from "@/state/driver-queue";
 import { showMessage } from "@/state/notify";
+import { ReasonDialog } from "../reason-dialog";
 import { RejectDialog } from "./reject-dialog";
 
 function useDecision({ userId, name }) {
@@ -28,6 +30,7 @@ function useDecision({ userId, name }) {
 /** Approve and Reject, for the version that was on screen when the operator began to look. */
 export function ReviewButtons({ driver, concerns, onDecided }) {
   const t = useText();
+  const isCramped = useIsCramped();
   const { decide, busy, error, reset } = useDecision(driver);
   const [version, setVersion] = useState(driver.version);
   const [isRejecting, setRejecting] = useState(false);
@@ -69,12 +72,12 @@ export function ReviewButtons({ driver, concerns, onDecided }) {
       <Row even>
         <Button
           kind="secondary"
-          icon={X}
+          icon={!isCramped && X}
           label={t("verification.review.reject")}
           disabled={busy}
           onPress={() => setDialog(true)}
         />
-        <Button icon={Check} label={t("verification.review.approve")} busy={busy} onPress={approve} />
+        <Button icon={!isCramped && Check} label={t("verification.review.approve")} busy={busy} onPress={approve} />
       </Row>
       {isRejecting && <RejectDialog busy={busy} error={error} onReject={reject} onClose={() => setDialog(false)} />}
     </>
@@ -83,29 +86,40 @@ export function ReviewButtons({ driver, concerns, onDecided }) {
 
 export function SuspensionButton({ driver }) {
   const t = useText();
-  const { decide, busy } = useDecision(driver);
-  const isSuspended = driver.status === "suspended";
-  const kind = isSuspended ? "reinstate" : "suspend";
-  const label = t(`verification.${kind}.label`);
+  const decision = useDecision(driver);
+  const [isAsking, setAsking] = useState(false);
+  const wordsOf = (kind) => ({
+    title: t(`verification.${kind}.title`, { name: driver.name }),
+    message: t(`verification.${kind}.message`),
+    confirmLabel: t(`verification.${kind}.label`)
+  });
 
-  async function ask() {
-    const answer = await confirm({
-      title: t(`verification.${kind}.title`, { name: driver.name }),
-      message: t(`verification.${kind}.message`),
-      confirmLabel: label,
-      ...(!isSuspended && { danger: true, reasonLabel: t("common.reason") })
-    });
-    if (answer) await decide(kind, isSuspended ? {} : { reason: answer });
+  async function reinstate() {
+    if (await confirm(wordsOf("reinstate"))) await decision.decide("reinstate", {});
+  }
+
+  function askWhy() {
+    decision.reset();
+    setAsking(true);
   }
 
   if (driver.status === "rejected") return null;
+  const button =
+    driver.status === "suspended"
+      ? { kind: "secondary", icon: Undo, label: t("verification.reinstate.label"), onPress: reinstate }
+      : { kind: "danger", icon: Ban, label: t("verification.suspend.label"), onPress: askWhy };
   return (
-    <Button
-      kind={isSuspended ? "secondary" : "danger"}
-      icon={isSuspended ? Undo : Ban}
-      label={label}
-      busy={busy}
-      onPress={ask}
-    />
+    <>
+      <Button {...button} busy={decision.busy} />
+      {isAsking && (
+        <ReasonDialog
+          danger
+          {...wordsOf("suspend")}
+          write={decision}
+          onSubmit={(reason) => decision.decide("suspend", { reason })}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,10 +1,10 @@
-import { formatPhone } from "@rules/phone.mjs";
 import { Button } from "@/components/button";
 import { Awaiting } from "@/components/placeholder";
 import { useText } from "@/locales";
 import { itemNames, reasonText } from "@/screens/papers/paper-texts";
 import { useDriverHistory } from "@/state/driver-queue";
 import { HistoryCard, HistoryEntry, Remark } from "../history";
+import { phoneText } from "../texts";
 
 export function DriverHistory({ id }) {
   const t = useText();
@@ -24,7 +24,7 @@ export function DriverHistory({ id }) {
 
 function Event({ kind, version, reason, items, operatorName, operatorPhone, createdAt }) {
   const t = useText();
-  const operator = operatorName ?? (operatorPhone && formatPhone(operatorPhone));
+  const operator = operatorName ?? phoneText(operatorPhone);
   return (
     <HistoryEntry title={t(`verification.history.${kind}`, { version })} at={createdAt} details={[operator]}>
       {Boolean(reason) && <Remark>{reasonText(reason)}</Remark>}

@@ -7,7 +7,6 @@ import { StyleSheet } from "react-native";
 import { MINUTE } from "@rules/india-time.mjs";
 import { List } from "@/components/list";
 import { Chips } from "@/components/pill";
-import { Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useIsWide } from "@/components/screen-size";
 import { SearchField } from "@/components/search-field";
@@ -18,6 +17,8 @@ import { fieldText } from "@/screens/papers/paper-texts";
 import { useDriverList, useWaitingDriverCount } from "@/state/driver-queue";
 import { useAfterPause } from "@/state/use-after-pause";
 import { useServerNow } from "@/state/use-server-now";
+import { NothingOpen } from "../nothing-open";
+import { dotted, plateText } from "../texts";
 import { Portrait, StatusLine } from "./driver-summary";
 import { Decision, ReviewPane } from "./review-screen";
 
@@ -49,7 +50,11 @@ export function DriversScreen() {
       subtitle={waiting !== undefined && t("verification.queue.waiting", { count: waiting })}
       detailFooter={openId && <Decision key={openId} id={openId} />}
       detail={
-        openId ? <ReviewPane key={openId} id={openId} /> : <Placeholder {...placeholder(ShieldCheck, "choose")} />
+        openId ? (
+          <ReviewPane key={openId} id={openId} />
+        ) : (
+          <NothingOpen list={drivers} {...placeholder(ShieldCheck, "choose")} />
+        )
       }
     >
       <SearchField label={t("verification.queue.search")} value={typed} onChangeText={setTyped} />
@@ -66,14 +71,16 @@ export function DriversScreen() {
         />
       )}
       <List
+        key={q || status}
         query={drivers}
         keyOf={(driver) => driver.userId}
         empty={q ? placeholder(Search, "notFound") : placeholder(Inbox, status === "waiting" ? "clear" : "none")}
         renderItem={(driver) => (
           <Tile
             left={<Portrait driver={driver} />}
+            isName
             title={driver.name}
-            subtitle={`${fieldText(driver, "vehicle.vehicleClass")} · ${fieldText(driver, "vehicle.regNo")}`}
+            subtitle={dotted(fieldText(driver, "vehicle.vehicleClass"), plateText(driver.vehicle.regNo))}
             onPress={() => open(driver.userId)}
             selected={isWide ? driver.userId === openId : undefined}
             style={styles.row}

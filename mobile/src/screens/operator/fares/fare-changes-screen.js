@@ -1,5 +1,4 @@
 import History from "lucide-react-native/icons/history";
-import { formatPhone } from "@rules/phone.mjs";
 import { AmountLine } from "@/components/amount-line";
 import { List } from "@/components/list";
 import { Screen } from "@/components/screen";
@@ -7,7 +6,8 @@ import { Tile } from "@/components/tile";
 import { useText } from "@/locales";
 import { dayAndTime } from "@/locales/format";
 import { usePagedList } from "@/state/reads";
-import { partName, settingSign } from "./fare-preview";
+import { dotted, phoneText } from "../texts";
+import { partName, settingText } from "./fare-preview";
 
 export function FareChangesScreen() {
   const t = useText();
@@ -25,17 +25,16 @@ export function FareChangesScreen() {
 
 function Change({ vehicleClass, changes, operatorName, operatorPhone, createdAt }) {
   const t = useText();
-  const details = [dayAndTime(createdAt), operatorName, operatorPhone && formatPhone(operatorPhone)];
   return (
     <Tile
       title={vehicleClass ? partName(vehicleClass) : t("operator.fares.allClasses")}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={dotted(dayAndTime(createdAt), operatorName, phoneText(operatorPhone))}
     >
       {changes.map(({ name, from, to }) => (
         <AmountLine
           key={name}
           label={t(`operator.fares.settings.${name}`)}
-          value={t("operator.fares.fromTo", { from: settingSign(name) + from, to: settingSign(name) + to })}
+          value={t("operator.fares.fromTo", { from: settingText(name, from), to: settingText(name, to) })}
         />
       ))}
     </Tile>

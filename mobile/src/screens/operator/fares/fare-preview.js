@@ -10,6 +10,8 @@ const FACTORS = ["nightMultiplier", ROAD_FACTOR];
 
 export const settingSign = (name) => (FACTORS.includes(name) ? "×" : "₹");
 
+export const settingText = (name, value) => (FACTORS.includes(name) ? `×${value}` : rupees(value));
+
 export const partName = (part) =>
   translate(part === ROAD_FACTOR ? "operator.fares.settings.roadFactor" : `common.vehicle.${part}`);
 

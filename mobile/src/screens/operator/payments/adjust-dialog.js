@@ -1,15 +1,12 @@
 import { useState } from "react";
 
 import { parseRupees } from "@rules/final-fare.mjs";
-import { TEXT_LIMITS } from "@rules/text-limits.mjs";
-import { Button } from "@/components/button";
-import { Dialog } from "@/components/dialog";
 import { Field } from "@/components/field";
-import { Notice } from "@/components/notice";
 import { Choice } from "@/components/tile";
-import { errorText, useText } from "@/locales";
+import { useText } from "@/locales";
 import { rupees } from "@/locales/format";
 import { useAdjustment } from "@/state/operator-payments";
+import { ReasonDialog } from "../reason-dialog";
 
 const isPending = ({ status }) => status === "pending";
 const refundable = ({ charge, refunded = 0 }) => charge - refunded;
@@ -33,59 +30,46 @@ export function AdjustDialog({ payment, name, onClose }) {
   const adjusting = useAdjustment(payment.id, name);
   const [typed, setTyped] = useState("");
   const [method, setMethod] = useState("cash");
-  const [reason, setReason] = useState("");
-  const [tried, setTried] = useState(false);
   const [amount, most] = [parseRupees(typed), sum?.most(payment)];
   const isSumWrong = Boolean(sum) && !(amount >= 1 && amount <= most);
   const range = sum && t("payments.wholeRupees", { most: rupees(most) });
 
-  async function submit() {
-    setTried(true);
-    if (isSumWrong || !reason.trim()) return;
-    if (await adjusting.run({ reason, ...(sum && { [sum.field]: amount }), ...(asksMethod && { method }) })) onClose();
-  }
+  const submit = (reason) =>
+    !isSumWrong && adjusting.run({ reason, ...(sum && { [sum.field]: amount }), ...(asksMethod && { method }) });
 
   return (
-    <Dialog
+    <ReasonDialog
       title={t(`payments.adjust.${name}`)}
       message={t(`payments.adjust.${name}Hint`)}
+      confirmLabel={t("common.save")}
+      write={adjusting}
+      onSubmit={submit}
       onClose={onClose}
-      actions={
-        <>
-          <Button label={t("common.save")} busy={adjusting.busy} onPress={submit} />
-          <Button kind="secondary" label={t("common.goBack")} onPress={onClose} />
-        </>
-      }
     >
-      {adjusting.error && <Notice tone="danger" message={errorText(adjusting.error)} />}
-      {sum && (
-        <Field
-          label={t(`payments.adjust.${sum.field}`)}
-          prefix="₹"
-          inputMode="numeric"
-          maxLength={12}
-          value={typed}
-          onChangeText={setTyped}
-          hint={range}
-          error={tried && isSumWrong && range}
-        />
+      {(tried) => (
+        <>
+          {sum && (
+            <Field
+              label={t(`payments.adjust.${sum.field}`)}
+              prefix="₹"
+              inputMode="numeric"
+              maxLength={12}
+              value={typed}
+              onChangeText={setTyped}
+              hint={range}
+              error={tried && isSumWrong && range}
+            />
+          )}
+          {asksMethod && (
+            <Choice
+              label={t("payments.receipt.method")}
+              options={["cash", "upi"].map((value) => ({ value, label: t(`payments.method.${value}`) }))}
+              value={method}
+              onChange={setMethod}
+            />
+          )}
+        </>
       )}
-      {asksMethod && (
-        <Choice
-          label={t("payments.receipt.method")}
-          options={["cash", "upi"].map((value) => ({ value, label: t(`payments.method.${value}`) }))}
-          value={method}
-          onChange={setMethod}
-        />
-      )}
-      <Field
-        multiline
-        label={t("common.reason")}
-        maxLength={TEXT_LIMITS.note}
-        value={reason}
-        onChangeText={setReason}
-        error={tried && !reason.trim() && t("errors.reason_required")}
-      />
-    </Dialog>
+    </ReasonDialog>
   );
 }

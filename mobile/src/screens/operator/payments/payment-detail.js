@@ -16,10 +16,10 @@ import { BillLines } from "@/screens/payments/bill-lines";
 import { paymentTitle } from "@/screens/payments/payment-row";
 import { TollList } from "@/screens/payments/toll-list";
 import { billOf } from "@/state/bill.mjs";
-import { useBookEntry } from "@/state/operator-payments";
-import { useRead } from "@/state/reads";
+import { useBilledBooking, useBookEntry } from "@/state/operator-payments";
 import { HistoryCard, HistoryEntry, Remark } from "../history";
 import { Person } from "../person";
+import { dotted } from "../texts";
 import { AdjustDialog, ADJUSTMENTS } from "./adjust-dialog";
 import { standingOf } from "./standing";
 
@@ -35,16 +35,16 @@ export function PaymentScreen() {
 export function PaymentDetail({ id }) {
   const t = useText();
   const entry = useBookEntry(id);
-  const { data: booking } = useRead(`/bookings/${id}`);
+  const booking = useBilledBooking(id);
   const [adjusting, setAdjusting] = useState(null);
   const payment = entry.data;
   if (!payment) return <Awaiting query={entry} />;
 
   const { receiptNo, riderName, riderPhone, driverName, driverPhone, regNo } = payment;
-  const subtitle = [dayAndTime(payment.createdAt), receiptNo && t("payments.books.receipt", { receiptNo })];
+  const subtitle = dotted(dayAndTime(payment.createdAt), receiptNo && t("payments.books.receipt", { receiptNo }));
   return (
     <>
-      <Card title={paymentTitle(t, payment)} subtitle={subtitle.filter(Boolean).join(" · ")}>
+      <Card title={paymentTitle(t, payment)} subtitle={subtitle}>
         <Pill {...standingOf(t, payment)} />
         {booking && <BillLines bill={billOf(booking)} totalLabel={t("payments.receipt.total")} />}
         {payment.refunded > 0 && <AmountLine label={t("payments.books.refunded")} amount={payment.refunded} />}

@@ -1,13 +1,12 @@
-import { router, useFocusEffect } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import Download from "lucide-react-native/icons/download";
 import Wallet from "lucide-react-native/icons/wallet";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 import { AmountLine } from "@/components/amount-line";
 import { IconButton } from "@/components/button";
 import { Card } from "@/components/card";
 import { List } from "@/components/list";
-import { Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useIsWide } from "@/components/screen-size";
 import { useText } from "@/locales";
@@ -15,7 +14,8 @@ import { dayAndTime } from "@/locales/format";
 import { MoneySplit } from "@/screens/payments/money-split";
 import { PaymentRow } from "@/screens/payments/payment-row";
 import { useBooks, useExport } from "@/state/operator-payments";
-import { refresh } from "@/state/query-client";
+import { NothingOpen } from "../nothing-open";
+import { dotted } from "../texts";
 import { BookFilters, filtersOf, FIRST_CHOICE } from "./book-filters";
 import { PaymentDetail } from "./payment-detail";
 import { standingOf } from "./standing";
@@ -26,10 +26,9 @@ export function PaymentsScreen() {
   const [choice, setChoice] = useState(FIRST_CHOICE);
   const [openId, setOpenId] = useState(null);
   const filters = filtersOf(choice);
-  const books = useBooks(filters);
+  const books = useBooks(filters, useIsFocused());
   const exporting = useExport(filters);
   const totals = books.data?.totals;
-  useFocusEffect(useCallback(() => void refresh("/operator/payments"), []));
 
   const header = (
     <>
@@ -62,7 +61,7 @@ export function PaymentsScreen() {
         openId ? (
           <PaymentDetail key={openId} id={openId} />
         ) : (
-          <Placeholder icon={Wallet} title={t("payments.books.choose")} />
+          <NothingOpen list={books} icon={Wallet} title={t("payments.books.choose")} />
         )
       }
     >
@@ -74,7 +73,7 @@ export function PaymentsScreen() {
             payment={payment}
             amount={payment.charge}
             standing={standingOf(t, payment)}
-            subtitle={[dayAndTime(payment.createdAt), payment.driverName].filter(Boolean).join(" · ")}
+            subtitle={dotted(dayAndTime(payment.createdAt), payment.driverName)}
             selected={isWide ? payment.id === openId : undefined}
             onPress={() => (isWide ? setOpenId(payment.id) : router.push(`/operator/payment/${payment.id}`))}
           />

@@ -6,11 +6,13 @@ import { Field } from "@/components/field";
 import { Column, Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { Chips } from "@/components/pill";
+import { useIsCramped } from "@/components/screen-size";
 import { useText } from "@/locales";
 import { EXAMPLE_DEGREES } from "./use-place-draft";
 
 export function PlaceFields({ draft }) {
   const t = useText();
+  const isCramped = useIsCramped();
   const field = (name, props) => (
     <Field
       label={t(`places.fields.${name}`)}
@@ -42,7 +44,14 @@ export function PlaceFields({ draft }) {
         onChange={(kind) => draft.change("kind", kind)}
       />
       {pair(degrees("lat"), degrees("lng"))}
-      {pair(field("district"), field("state"))}
+      {isCramped ? (
+        <>
+          {field("district")}
+          {field("state")}
+        </>
+      ) : (
+        pair(field("district"), field("state"))
+      )}
       {field("block")}
     </>
   );

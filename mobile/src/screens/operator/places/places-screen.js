@@ -2,20 +2,23 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
 import { useScreenBack } from "@/components/screen-back";
 import { List } from "@/components/list";
 import { KIND_LOOKS } from "@/components/place-kind-looks";
-import { Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useIsWide } from "@/components/screen-size";
 import { SearchField } from "@/components/search-field";
 import { Heading } from "@/components/text";
 import { Tile } from "@/components/tile";
+import { palette } from "@/design/tokens";
 import { useText } from "@/locales";
 import { placeName, placeRegion } from "@/locales/format";
 import { useOperatorPlaces } from "@/state/operator-places";
 import { useAfterPause } from "@/state/use-after-pause";
+import { NothingOpen } from "../nothing-open";
+import { dotted } from "../texts";
 import { PlaceFields, SavePlace } from "./place-form";
 import { usePlaceDraft } from "./use-place-draft";
 
@@ -45,7 +48,7 @@ export function PlacesScreen() {
       <SavePlace draft={draft} />
     </>
   ) : (
-    <Placeholder icon={MapPin} title={t("places.choose.title")} message={t("places.choose.message")} />
+    <NothingOpen list={places} icon={MapPin} title={t("places.choose.title")} message={t("places.choose.message")} />
   );
   const empty = q
     ? { icon: Search, title: t("places.notFound.title"), message: t("places.notFound.message") }
@@ -63,6 +66,7 @@ export function PlacesScreen() {
     >
       <SearchField label={t("places.search")} value={typed} onChangeText={setTyped} />
       <List
+        key={q}
         query={places}
         header={!q && places.items.length > 0 && <Heading>{t("places.ownHeading")}</Heading>}
         empty={empty}
@@ -70,11 +74,16 @@ export function PlacesScreen() {
           <Tile
             {...KIND_LOOKS[place.kind]}
             title={placeName(place)}
-            subtitle={`${t(`places.kinds.${place.kind}`)} · ${placeRegion(place)}`}
+            subtitle={dotted(t(`places.kinds.${place.kind}`), placeRegion(place))}
             onPress={() => draft.open(place)}
+            style={place.id === draft.place?.id && styles.open}
           />
         )}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  open: { borderColor: palette.accent }
+});
