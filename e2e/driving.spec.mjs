@@ -1,7 +1,10 @@
 import { northOfPickup, PICKUP } from "../backend/testing/samples.mjs";
 import { DAY, HOUR, MINUTE } from "../rules/india-time.mjs";
-import { anotherCode, onlineSwitch, openDriverTrip, startWith } from "./support/driving.mjs";
-import { button, expect, field, heading, see, snap, test } from "./support/fixtures.mjs";
+import { anotherCode, endTrip, onlineSwitch, openDriverTrip, startWith } from "./support/driving.mjs";
+import { button, expect, field, heading, see, snap, test, text } from "./support/fixtures.mjs";
+
+// As small as a 320-wide phone is with its text at 130%.
+const CRAMPED = { viewport: { width: 246, height: 492 } };
 
 test("Check 8: start code", async ({ world, open }) => {
   const { page, rider, booking, now } = await openDriverTrip({ world, open }, "assigned");
@@ -106,6 +109,60 @@ test("a driver may leave without a strike once the rider is 15 minutes late", as
   await button(page, "Yes, they did not come").click();
   await expect.poll(now).toMatchObject({ status: "cancelled", cancelledBy: "system", cancelFee: 50 });
   expect((await driver.get(`/drivers/${driver.id}`)).strikes).toBe(0);
+});
+
+test("an offer comes into view, with its buttons, however far Home is scrolled", async ({ world, open }) => {
+  const [driver, rider, operator] = [await world.driver(), await world.rider(), await world.operator()];
+  const bookFor = (ms) => world.book(rider, { scheduledAt: new Date(world.now() + ms).toISOString() });
+  for (const days of [1, 2, 3]) {
+    await operator.post(`/operator/bookings/${(await bookFor(days * DAY)).id}/assign`, { driverId: driver.id });
+  }
+  const page = await open(driver, { at: PICKUP, ...CRAMPED });
+  await button(page, /Haidargarh to Zaidpur/)
+    .nth(2)
+    .scrollIntoViewIfNeeded();
+  await bookFor(45 * MINUTE);
+  await expect(text(page, "New ride")).toBeInViewport({ ratio: 1 });
+  await expect(button(page, "Accept")).toBeInViewport({ ratio: 1 });
+  await snap(page, "driver-offer-cramped");
+});
+
+test("the reason that Go online failed comes into view", async ({ world, open }) => {
+  const page = await open(await world.driver({ online: false, licenceExpiresOn: "2027-03-22" }), CRAMPED);
+  await text(page, "None yet").scrollIntoViewIfNeeded();
+  await button(page, "Go online").click();
+  await page.getByRole("dialog").getByRole("button").first().click();
+  await expect(text(page, "Location is not allowed")).toBeInViewport({ ratio: 1 });
+});
+
+test("a trip whose code cannot be had is shown as the operator's until it is closed", async ({ world, open }) => {
+  const { page, booking } = await openDriverTrip({ world, open }, "arrived");
+  await page.context().setOffline(true);
+  await startWith(page, anotherCode(booking.startCode));
+  await endTrip(page);
+  await page.context().setOffline(false);
+  await button(page, "I can't get the code").click();
+  await button(page, "Send to the operator").click();
+  await see(page, "The operator will close this trip");
+  await expect(button(page, "Give up this trip")).toHaveCount(0);
+  await snap(page, "driver-handed-over");
+
+  const operator = await world.operator();
+  await expect.poll(async () => (await operator.get(`/bookings/${booking.id}`)).flags).toContain("reported");
+  await button(page, "Go to home").click();
+  await page.reload();
+  await see(page, "The operator will close this trip");
+  await operator.post(`/bookings/${booking.id}/cancel`, { reason: "Settled by phone" });
+  await see(page, "Waiting for a ride");
+});
+
+test("Home promises no rides while there is no signal", async ({ world, open }) => {
+  const page = await open(await world.driver(), { at: PICKUP });
+  await see(page, "Waiting for a ride");
+  await page.context().setOffline(true);
+  await see(page, "Rides can't reach you");
+  await page.context().setOffline(false);
+  await see(page, "Waiting for a ride");
 });
 
 test("the driver's screens hold in Hindi on a 320-wide phone", async ({ world, open }) => {

@@ -3,12 +3,12 @@ import { seedApplicants } from "../backend/demo/sample-drivers.mjs";
 import { drawSample } from "../backend/demo/sample-papers.mjs";
 import { PICKUP } from "../backend/testing/samples.mjs";
 import { DAY } from "../rules/india-time.mjs";
+import { onlineSwitch } from "./support/driving.mjs";
 import { button, expect, field, heading, option, see, snap, tab, test, text } from "./support/fixtures.mjs";
 
 const LAPTOP = { viewport: { width: 1280, height: 800 } };
 const PAPERS = { name: "Sample Ramesh", licenceNo: "UP4120150012345", vehicle: { regNo: "UP41AT2046" } };
 
-const onlineSwitch = (page) => page.getByRole("switch");
 const newDriver = (world, language = "en") => world.signIn(undefined, { role: "driver", language });
 
 const expectShown = (page, name) =>
@@ -261,6 +261,19 @@ test("a paper is renewed before it lapses, and one that lapsed takes the driver 
   await button(desk, "Approve").click();
   await expect(text(page, "Your new papers are with the operator")).toHaveCount(0);
   await expect(text(page, "ends in")).toHaveCount(0);
+});
+
+test("the form opens at the paper that was asked for, though it is the last of its step", async ({ world, open }) => {
+  const [driver, operator] = [await world.applicant(), await world.operator()];
+  const fault = { version: 1, reason: "paper_needed", items: ["permit"] };
+  await operator.post(`/operator/drivers/${driver.id}/reject`, fault);
+  const page = await open(driver);
+  await button(page, "Fix and send again").click();
+  await expect(button(page, "Take photo: Permit")).toBeInViewport({ ratio: 1 });
+  await photograph(page, "Take photo: Permit", "permit");
+  await button(page, "Continue").click();
+  await button(page, /^Insurance/).click();
+  await expect(button(page, "Take photo: Insurance")).toBeInViewport({ ratio: 1 });
 });
 
 test("the operator searches, zooms, suspends and reinstates, as list and detail on a laptop", async ({

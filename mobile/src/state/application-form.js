@@ -24,13 +24,19 @@ export const STEP_ITEMS = {
   you: ["name", "portrait", "experience"],
   licence: ["licenceNo", "licence"],
   vehicle: ["vehicle", "vehiclePhoto"],
-  extras: [...OPTIONAL_PAPERS, "upi"],
+  extras: ["upi", ...OPTIONAL_PAPERS],
   check: []
 };
 
 export const STEPS = Object.keys(STEP_ITEMS);
 
 export const stepOfItem = (item) => STEPS.find((step) => STEP_ITEMS[step].includes(item));
+
+/** Of `items`, the one that the form asks for first. */
+export const firstItemOf = (items) =>
+  Object.values(STEP_ITEMS)
+    .flat()
+    .find((item) => items.includes(item));
 
 export const itemOfField = (field) => Object.keys(PAPER_ITEMS).find((item) => PAPER_ITEMS[item].includes(field));
 

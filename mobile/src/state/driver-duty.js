@@ -51,11 +51,11 @@ export async function setOnline(online) {
 /** Whether the driver is online, as the server last said, and the trip that they are on. */
 export function useDriverState() {
   const id = useSession((session) => session.user?.id);
-  const { data: profile, error, isLoading, refetch } = useRead(`/drivers/${id}`, { keep: true });
+  const { data: profile } = useRead(`/drivers/${id}`, { keep: true });
   const trip = useKnownBookings().find(isUnderWay);
   const locationLost = useDuty((duty) => duty.locationLost);
   const online = Boolean(profile?.online) && !locationLost;
-  return { profile, error, isLoading, refetch, trip, online, locationLost, isAvailable: online && !trip };
+  return { profile, trip, online, locationLost, isAvailable: online && !trip };
 }
 
 function positionSender(path) {

@@ -3,7 +3,10 @@ import { useMemo } from "react";
 
 import { useBookings } from "./bookings";
 import { freshPosition } from "./driver-duty";
-import { discardAction, enqueue, outcomeOf, retryAction, usePendingActions, useQueue } from "./queue";
+import { setKept, useKept } from "./kept";
+import { discardAction, enqueue, outcomeOf, reportAction, retryAction, usePendingActions, useQueue } from "./queue";
+
+const HANDED_OVER = "tripHandedOver";
 
 // A step is queued once, however often it is tapped.
 function takeStep(type, bookingId, payload) {
@@ -18,9 +21,12 @@ export const endTrip = (booking) => takeStep("end", booking.id, { position: fres
 
 export const reportNoShow = (booking) => takeStep("noShow", booking.id);
 
+/** The start that was tapped with no signal, if its code has since been refused. */
+export const refusedStartOf = ({ held }) => (held?.type === "start" ? held : undefined);
+
 /** Starts the trip, or corrects a start that was refused. Throws the refusal of a code that the server checked at once. */
 export async function startTrip(booking, startCode) {
-  const held = booking.held?.type === "start" && booking.held;
+  const held = refusedStartOf(booking);
   if (held) await retryAction(held.id, { startCode });
   const id = held ? held.id : await takeStep("start", booking.id, { startCode });
   const { refusal } = await outcomeOf(id);
@@ -29,6 +35,14 @@ export async function startTrip(booking, startCode) {
   if (!held) await discardAction(id);
   throw refusal;
 }
+
+/** Gives a trip whose start code cannot be had to the operator. The server calls it "arrived" until they close it. */
+export async function handOver(booking) {
+  await Promise.all([setKept(HANDED_OVER, booking.id), reportAction(booking.held.id)]);
+}
+
+export const useIsHandedOver = (booking) =>
+  useKept(HANDED_OVER)[0] === booking?.id && booking?.status === "arrived" && !refusedStartOf(booking);
 
 /** The steps of this trip that the server has not taken yet, oldest first. */
 export function useUnsentSteps(bookingId) {

@@ -6,6 +6,8 @@ export const driver = {
   offlineHint: "Go online to get rides near you.",
   waitingTitle: "Waiting for a ride",
   waitingHint: "Your phone will vibrate when one comes.",
+  noSignalTitle: "No signal",
+  noSignalHint: "Rides can't reach you until it is back.",
   trips: "Trips",
   rating: "Rating",
   strikes: {
@@ -56,6 +58,8 @@ export const driver = {
   reportTitle: "Send this trip to the operator?",
   reportHint: "The operator gets all that you did on it, and closes it for you. Until then you get no new rides.",
   reportConfirm: "Send to the operator",
+  reportedTitle: "The operator will close this trip",
+  reportedHint: "You get new rides after that.",
 
   noShow: "The rider did not come",
   noShowFrom: "If the rider has not come by %{time}, you can leave without a strike.",

@@ -51,7 +51,8 @@ export const payments = {
   cap: {
     asking: "%{full} needs the rider's approval",
     declined: "The rider declined %{full}",
-    meanwhile: "Without approval in the rider's app, take only %{due}."
+    meanwhile: "Without approval in the rider's app, take only %{due}.",
+    takeOnly: "Take only %{due}."
   },
   unpaid: {
     riderTitle: "%{amount} still to pay",
@@ -108,6 +109,8 @@ export const payments = {
   collect: {
     title: "Payment",
     cash: "Collect in cash",
+    feeHint: "If the rider does not pay you, it is collected with their next trip.",
+    awaitOnline: "The rider chose to pay in their app. Take cash only if they don't.",
     scan: "Ask the rider to scan",
     checkOwnApp: "Check your own UPI app or bank SMS, not the rider's screen.",
     showQr: "Show UPI QR",

@@ -51,7 +51,8 @@ export const payments = {
   cap: {
     asking: "%{full} के लिए सवारी की मंज़ूरी चाहिए",
     declined: "सवारी ने %{full} मंज़ूर नहीं किया",
-    meanwhile: "सवारी अपने ऐप में मंज़ूर न करे, तो सिर्फ़ %{due} लें।"
+    meanwhile: "सवारी अपने ऐप में मंज़ूर न करे, तो सिर्फ़ %{due} लें।",
+    takeOnly: "सिर्फ़ %{due} लें।"
   },
   unpaid: {
     riderTitle: "%{amount} देना बाकी है",
@@ -108,6 +109,8 @@ export const payments = {
   collect: {
     title: "किराया लें",
     cash: "नकद लें",
+    feeHint: "सवारी आपको न दे, तो यह उनकी अगली यात्रा के साथ लिया जाएगा।",
+    awaitOnline: "सवारी ने अपने ऐप से पैसा देना चुना है। वहाँ से न दें, तभी नकद लें।",
     scan: "सवारी से यह स्कैन कराएँ",
     checkOwnApp: "सवारी की स्क्रीन नहीं, अपना UPI ऐप या बैंक का SMS देखें।",
     showQr: "UPI का QR दिखाएँ",

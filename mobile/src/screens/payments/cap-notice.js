@@ -11,7 +11,7 @@ export function CapNotice({ booking, bill }) {
     <Notice
       tone="caution"
       title={t(declined ? "payments.cap.declined" : "payments.cap.asking", { full: rupees(bill.full) })}
-      message={t("payments.cap.meanwhile", { due: rupees(bill.due) })}
+      message={t(declined ? "payments.cap.takeOnly" : "payments.cap.meanwhile", { due: rupees(bill.due) })}
     />
   );
 }

@@ -11,6 +11,7 @@ import { confirm } from "@/components/confirm";
 import { Notice } from "@/components/notice";
 import { Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
+import { useRevealed } from "@/components/scroller";
 import { Text } from "@/components/text";
 import { useText } from "@/locales";
 import { rupees } from "@/locales/format";
@@ -52,6 +53,11 @@ export function CollectScreen() {
   return <BookingGate title={t("payments.collect.title")}>{show}</BookingGate>;
 }
 
+function cashWords(t, { status, canPayOnline }, isDigital) {
+  if (status === "cancelled") return { label: t("payments.line.cancelFee"), hint: t("payments.collect.feeHint") };
+  return { label: t("payments.collect.cash"), hint: isDigital && canPayOnline && t("payments.collect.awaitOnline") };
+}
+
 function Collect({ booking }) {
   const t = useText();
   const { payment, payeeUpiId } = booking;
@@ -59,6 +65,8 @@ function Collect({ booking }) {
   const [qrAskedFor, setQrAskedFor] = useState(false);
   const isDigital = payment ? payment.method !== "cash" : booking.paymentMethod === "digital";
   const showsQr = Boolean(payeeUpiId) && (isDigital || qrAskedFor);
+  const isPayingOnline = payment?.attempt === "checking";
+  const qr = useRevealed(showsQr && !isPayingOnline);
   const collecting = useWrite((method) => confirmCollected(booking, method, bill.due));
 
   // A confirmation cannot be undone, so "Cash collected" keeps its place and no other button ever sits there.
@@ -75,17 +83,18 @@ function Collect({ booking }) {
   );
 
   return (
-    <Screen back title={t("payments.collect.title")} footer={footer}>
-      {payment?.attempt === "checking" && <Notice tone="caution" message={t("payments.collect.online")} />}
+    // Keyed, so that the warning at the top is in view when the rider starts to pay online.
+    <Screen key={isPayingOnline} back title={t("payments.collect.title")} footer={footer}>
+      {isPayingOnline && <Notice tone="caution" message={t("payments.collect.online")} />}
       {showsQr ? (
         <AmountDue label={t("payments.collect.scan")} amount={bill.due} hint={t("payments.collect.checkOwnApp")}>
-          <UpiQr booking={booking} amount={bill.due} size={216} />
+          <UpiQr ref={qr} booking={booking} amount={bill.due} size={216} />
           <Text center selectable size="small" tone="secondary">
             {payeeUpiId}
           </Text>
         </AmountDue>
       ) : (
-        <AmountDue icon={Banknote} tone="good" label={t("payments.collect.cash")} amount={bill.due}>
+        <AmountDue icon={Banknote} tone="good" {...cashWords(t, booking, isDigital)} amount={bill.due}>
           {Boolean(payeeUpiId) && (
             <Button
               kind="quiet"

@@ -30,7 +30,7 @@ export function TollList({ booking, removable }) {
         key={toll.id}
         left={proof}
         title={t("payments.toll.one", { amount })}
-        subtitle={proof && t("payments.toll.tapProof")}
+        subtitle={proof && !removable && t("payments.toll.tapProof")}
         right={
           removable && (
             <IconButton

@@ -29,6 +29,7 @@ export function WaitingClock({ booking }) {
   return (
     <Tile
       icon={Hourglass}
+      isName
       {...caption}
       right={
         <Text role="timer" size="title" tone={caption.tone}>

@@ -30,6 +30,7 @@ export function EarningsScreen() {
   useFocusEffect(useCallback(() => void refresh("/earnings"), []));
 
   const sums = sumOfDays(day ? days.filter(({ date }) => date === day) : days);
+  const isEmpty = days.every((each) => each.trips + each.cash + each.digital + each.unpaid === 0);
   const dates = days.length > 0 && `${weekdayAndDate(days[0].date)} – ${weekdayAndDate(days.at(-1).date)}`;
   const header = (
     <>
@@ -38,7 +39,7 @@ export function EarningsScreen() {
         back={weeksBack}
         onChange={(back) => setPeriod({ weeksBack: back })}
       />
-      {week.data && (
+      {!isEmpty && (
         <Card>
           <Caption
             title={day ? dayName(day) : t("payments.earnings.week")}

@@ -12,17 +12,22 @@ import { retryAction, usePendingActions } from "@/state/queue";
 export function DutyNotices({ strikes, locationLost, error }) {
   const t = useText();
   const refusedReport = usePendingActions("report").find((action) => action.refusal);
-  const needsLocation = locationLost || error?.code === "location_denied";
+  const isDenied = error?.code === "location_denied";
   return (
     <>
-      {needsLocation && (
-        <Notice tone="caution" icon={MapPinOff} title={t("driver.locationTitle")} message={t("driver.locationHint")}>
+      {(locationLost || isDenied) && (
+        <Notice
+          tone={isDenied ? "danger" : "caution"}
+          icon={MapPinOff}
+          title={t("driver.locationTitle")}
+          message={t("driver.locationHint")}
+        >
           {Platform.OS !== "web" && (
             <Button kind="secondary" label={t("common.openSettings")} onPress={openAppSettings} />
           )}
         </Notice>
       )}
-      {error && error.code !== "location_denied" && <Notice tone="danger" message={errorText(error)} />}
+      {error && !isDenied && <Notice tone="danger" message={errorText(error)} />}
       {refusedReport && (
         <Notice tone="caution" title={t("driver.reportUnsent")} message={errorText(refusedReport.refusal)}>
           <Button kind="secondary" label={t("common.tryAgain")} onPress={() => retryAction(refusedReport.id)} />

@@ -30,6 +30,7 @@ export function ScheduledJobs({ online }) {
           <Tile
             icon={CalendarClock}
             tone="violet"
+            isName
             title={clockTime(job.scheduledAt)}
             subtitle={t("common.route", { pickup: shortPlace(job.pickup), drop: shortPlace(job.drop) })}
             right={<Text bold>{rupees(job.fareEstimate)}</Text>}

@@ -11,8 +11,7 @@ import { errorText, useText } from "@/locales";
 import { clockTime } from "@/locales/format";
 import { TripCharges } from "@/screens/payments/trip-charges";
 import { useConnection } from "@/state/connection";
-import { reportNoShow, startTrip } from "@/state/driver-trip";
-import { reportAction } from "@/state/queue";
+import { handOver, refusedStartOf, reportNoShow, startTrip } from "@/state/driver-trip";
 import { useWrite } from "@/state/reads";
 import { useAtServerTime } from "@/state/use-server-now";
 import { GiveUpButton } from "./give-up-button";
@@ -26,7 +25,7 @@ export function AtPickup({ booking, onChecking }) {
   const [code, setCode] = useState("");
   const [isShort, setIsShort] = useState(false);
   const starting = useWrite(startTrip, { quiet: true });
-  const held = booking.held?.type === "start" && booking.held;
+  const held = refusedStartOf(booking);
   // While a new code is being checked, the queue passes through states that the screen should not show.
   const [isCorrecting, setIsCorrecting] = useState(Boolean(held));
   if (!starting.busy && isCorrecting !== Boolean(held)) setIsCorrecting(Boolean(held));
@@ -71,7 +70,7 @@ export function AtPickup({ booking, onChecking }) {
       />
       {!isCorrecting && <TripCharges booking={booking} />}
       <RiderCard booking={booking} />
-      {isCorrecting ? held && <ReportButton held={held} /> : <RiderNoShow booking={booking} />}
+      {isCorrecting ? held && <ReportButton booking={booking} /> : <RiderNoShow booking={booking} />}
       {!isCorrecting && <GiveUpButton booking={booking} />}
     </TripFrame>
   );
@@ -97,7 +96,7 @@ function RiderNoShow({ booking }) {
   );
 }
 
-function ReportButton({ held }) {
+function ReportButton({ booking }) {
   const t = useText();
   const reporting = useWrite(async () => {
     const question = {
@@ -105,7 +104,7 @@ function ReportButton({ held }) {
       message: t("driver.reportHint"),
       confirmLabel: t("driver.reportConfirm")
     };
-    if (await confirm(question)) await reportAction(held.id);
+    if (await confirm(question)) await handOver(booking);
   });
   return <Button kind="quiet" label={t("driver.report")} onPress={reporting.run} />;
 }

@@ -9,6 +9,7 @@ import { TripMap } from "@/components/map/trip-map";
 import { Notice } from "@/components/notice";
 import { Pill } from "@/components/pill";
 import { Screen } from "@/components/screen";
+import { useIsCramped } from "@/components/screen-size";
 import { Text } from "@/components/text";
 import { TripEnds } from "@/components/trip-ends";
 import { useText } from "@/locales";
@@ -23,14 +24,10 @@ import { showMessage } from "@/state/notify";
 export function TripFrame({ booking, title, subtitle, footer, children }) {
   const t = useText();
   const locationLost = useDuty((duty) => duty.locationLost);
+  const fare = rupees(booking.status === "in_progress" ? billOf(booking).due : booking.fareEstimate);
+  const header = useIsCramped() ? { subtitle: fare } : { subtitle, right: <Pill label={fare} /> };
   return (
-    <Screen
-      back={goHome}
-      title={title}
-      subtitle={subtitle}
-      right={<Pill label={rupees(booking.status === "in_progress" ? billOf(booking).due : booking.fareEstimate)} />}
-      footer={footer}
-    >
+    <Screen back={goHome} title={title} {...header} footer={footer}>
       {locationLost && <Notice tone="caution" title={t("driver.locationTitle")} message={t("driver.locationHint")} />}
       {children}
     </Screen>

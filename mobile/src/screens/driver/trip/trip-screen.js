@@ -1,12 +1,15 @@
 import { Redirect } from "expo-router";
 import CircleX from "lucide-react-native/icons/circle-x";
+import Hourglass from "lucide-react-native/icons/hourglass";
 import { useState } from "react";
 
+import { CallOfficeTile } from "@/components/call-office-tile";
 import { Awaiting, Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
 import { useText } from "@/locales";
 import { goHome } from "@/screens/driver/navigation";
 import { useRouteBooking } from "@/screens/use-route-booking";
+import { useIsHandedOver } from "@/state/driver-trip";
 import { AtPickup } from "./at-pickup";
 import { OnTheWay } from "./on-the-way";
 import { ToPickup } from "./to-pickup";
@@ -16,6 +19,7 @@ export function DriverTripScreen() {
   const { booking, error, refetch } = useRouteBooking();
   // The screen stays at the code until the server has had its chance to check it.
   const [checkingCode, setCheckingCode] = useState(false);
+  const isHandedOver = useIsHandedOver(booking);
 
   if (!booking) {
     return (
@@ -24,19 +28,27 @@ export function DriverTripScreen() {
       </Screen>
     );
   }
+  if (isHandedOver) {
+    return (
+      <NothingToDo icon={Hourglass} title={t("driver.reportedTitle")} message={t("driver.reportedHint")}>
+        <CallOfficeTile />
+      </NothingToDo>
+    );
+  }
   if (booking.status === "arrived" || checkingCode) return <AtPickup booking={booking} onChecking={setCheckingCode} />;
   if (booking.status === "assigned") return <ToPickup booking={booking} />;
   if (booking.status === "in_progress") return <OnTheWay booking={booking} />;
   if (booking.status === "completed") return <Redirect href={`/driver/collect/${booking.id}`} />;
+  const why = t(`driver.cancelled.${booking.cancelCause}`, { defaults: [{ scope: "driver.cancelled.other" }] });
+  return <NothingToDo icon={CircleX} title={t("driver.cancelledTitle")} message={why} />;
+}
+
+function NothingToDo({ children, ...placeholder }) {
+  const t = useText();
   return (
     <Screen back={goHome} title={t("driver.trip")}>
-      <Placeholder
-        icon={CircleX}
-        tone="caution"
-        title={t("driver.cancelledTitle")}
-        message={t(`driver.cancelled.${booking.cancelCause}`, { defaults: [{ scope: "driver.cancelled.other" }] })}
-        action={{ label: t("common.goHome"), onPress: goHome }}
-      />
+      <Placeholder {...placeholder} tone="caution" action={{ label: t("common.goHome"), onPress: goHome }} />
+      {children}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
+import { View } from "react-native";
 import { OPTIONAL_PAPERS, PAPER_LIMITS } from "@rules/driver-papers.mjs";
 import { TEXT_LIMITS } from "@rules/text-limits.mjs";
 import { CLASS_SEATS, VEHICLE_CLASSES } from "@rules/vehicles.mjs";
@@ -10,6 +11,7 @@ import { Card } from "@/components/card";
 import { Icon } from "@/components/icon";
 import { Column } from "@/components/layout";
 import { Problem } from "@/components/problem";
+import { useRevealed } from "@/components/scroller";
 import { Stepper } from "@/components/stepper";
 import { Text } from "@/components/text";
 import { Tile } from "@/components/tile";
@@ -93,7 +95,9 @@ function OptionalPaper({ form, paper }) {
   const dateField = `${paper}ExpiresOn`;
   const { typed, photos, adding } = form.draft;
   const hasSome = Boolean(photos[paper] || typed[dateField]);
-  const [isUnfolded, setUnfolded] = useState(adding === paper || form.needsLook(paper));
+  const isWanted = form.wantedItem === paper;
+  const view = useRevealed(isWanted);
+  const [isUnfolded, setUnfolded] = useState(isWanted || adding === paper || form.needsLook(paper));
   const hasError = Boolean(form.errorOf(dateField) || form.errorOf(`${paper}PhotoUrl`));
 
   function unfold() {
@@ -121,11 +125,13 @@ function OptionalPaper({ form, paper }) {
     );
   }
   return (
-    <SectionCard name={paper}>
-      <ItemPhoto form={form} item={paper} />
-      <ExpiryField form={form} paper={paper} />
-      <Button kind="quiet" icon={Trash} label={t("verification.form.remove")} onPress={remove} />
-    </SectionCard>
+    <View ref={view}>
+      <SectionCard name={paper}>
+        <ItemPhoto form={form} item={paper} />
+        <ExpiryField form={form} paper={paper} />
+        <Button kind="quiet" icon={Trash} label={t("verification.form.remove")} onPress={remove} />
+      </SectionCard>
+    </View>
   );
 }
 
@@ -157,7 +163,7 @@ function CheckStep({ form }) {
   return (
     <>
       <Text tone="secondary">{t("verification.form.check")}</Text>
-      <PaperList papers={previewOf(form.draft)} onEdit={form.goTo} />
+      <PaperList papers={previewOf(form.draft)} onEdit={form.goToItem} />
     </>
   );
 }

@@ -37,7 +37,8 @@ export function OnboardingScreen() {
 
 function Application({ driver }) {
   const t = useText();
-  const form = useApplicationForm(driver, { firstStep: useLocalSearchParams().step, onLeave: goBack });
+  const { step: firstStep, item: firstItem } = useLocalSearchParams();
+  const form = useApplicationForm(driver, { firstStep, firstItem, onLeave: goBack });
   useScreenBack(form.back);
   const { profile } = driver;
   const Step = STEP_VIEWS[form.step];

@@ -1,12 +1,14 @@
 import House from "lucide-react-native/icons/house";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/button";
 import { CallOfficeTile } from "@/components/call-office-tile";
+import { Row } from "@/components/layout";
 import { Awaiting } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
-import { Heading } from "@/components/text";
+import { Heading, Text } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { useText } from "@/locales";
-import { goHome, openForm } from "@/screens/driver/navigation";
+import { goHome, openFormAt } from "@/screens/driver/navigation";
 import { latestPapers, previewOf } from "@/state/application-form";
 import { useDriverProfile } from "@/state/driver-profile";
 import { OnlineSwitch } from "../home/online-switch";
@@ -29,11 +31,20 @@ export function StatusScreen() {
       {!standing && <Awaiting query={{ error, refetch }} />}
       <VerificationCard inFull />
       {profile && !canWork && (
-        <Tile title={t("verification.noRidesYet")} right={<OnlineSwitch disabled online={false} />} />
+        <Tile>
+          <Row wrap style={styles.spread}>
+            <Text bold>{t("verification.noRidesYet")}</Text>
+            <OnlineSwitch disabled online={false} />
+          </Row>
+        </Tile>
       )}
       {papers && !isSending && <Heading>{t("verification.tapToChange")}</Heading>}
-      {papers && <PaperList papers={papers} onEdit={isSending ? undefined : openForm} />}
+      {papers && <PaperList papers={papers} onEdit={isSending ? undefined : openFormAt} />}
       <CallOfficeTile />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: "space-between" }
+});

@@ -9,6 +9,7 @@ import {
   itemOfField,
   previewOf,
   problemsOf,
+  STEP_ITEMS,
   stepOfItem,
   STEPS,
   unfixedItems
@@ -26,11 +27,12 @@ function refusedField(unsent, draft) {
 }
 
 /** Leads through the steps: all of them the first time, and afterwards only those that need something. */
-export function useApplicationForm({ profile, unsent, now }, { firstStep, onLeave }) {
+export function useApplicationForm({ profile, unsent, now }, { firstStep, firstItem, onLeave }) {
   const t = useText();
   const application = useApplicationDraft({ profile, unsent });
   const { draft } = application;
   const [step, setStep] = useState(STEPS.includes(firstStep) ? firstStep : draft.step);
+  const [wantedItem, setWantedItem] = useState(firstItem);
   const [showsProblems, setShowsProblems] = useState(false);
   const sending = useWrite(application.send);
 
@@ -40,10 +42,12 @@ export function useApplicationForm({ profile, unsent, now }, { firstStep, onLeav
   const blockedSteps = [...Object.keys(problems), refused].map(stepOfField);
   const isRevising = Boolean(profile || draft.wasChecked);
   const stepsAhead = STEPS.slice(STEPS.indexOf(step) + 1);
-  const needsVisit = (each) => blockedSteps.includes(each) || unfixed.some((item) => stepOfItem(item) === each);
+  const unfixedIn = (each) => STEP_ITEMS[each].find((item) => unfixed.includes(item));
+  const needsVisit = (each) => blockedSteps.includes(each) || unfixedIn(each);
 
-  function goTo(next, { withProblems = false } = {}) {
+  function goTo(next, { item, withProblems = false } = {}) {
     setStep(next);
+    setWantedItem(item);
     setShowsProblems(withProblems);
     // Looking at papers that are already sent starts no draft.
     if (application.isStarted) application.move({ step: next, wasChecked: draft.wasChecked || next === "check" });
@@ -75,13 +79,15 @@ export function useApplicationForm({ profile, unsent, now }, { firstStep, onLeav
   function next() {
     if (step === "check") return send();
     if (blockedSteps.includes(step)) return setShowsProblems(true);
-    return goTo(isRevising ? (stepsAhead.find(needsVisit) ?? "check") : stepsAhead[0]);
+    const ahead = isRevising ? (stepsAhead.find(needsVisit) ?? "check") : stepsAhead[0];
+    return goTo(ahead, { item: unfixedIn(ahead) });
   }
 
   return {
     ...application,
     step,
-    goTo,
+    wantedItem,
+    goToItem: (item) => goTo(stepOfItem(item), { item }),
     next,
     unfixed,
     isBusy: sending.busy,

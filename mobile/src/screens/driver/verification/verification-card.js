@@ -14,15 +14,13 @@ import { ProgressBar } from "@/components/progress-bar";
 import { Text } from "@/components/text";
 import { errorText, useText } from "@/locales";
 import { dayAndTime, fullDate } from "@/locales/format";
-import { openForm } from "@/screens/driver/navigation";
+import { openForm, openFormAt } from "@/screens/driver/navigation";
 import { expiryText, itemNames, reasonText } from "@/screens/papers/paper-texts";
 import { STANDING_LOOKS } from "@/screens/papers/standing-looks";
 import { useStoredDraft } from "@/state/application-draft";
-import { editedItems, itemOfField, stepOfItem, STEPS } from "@/state/application-form";
+import { editedItems, firstItemOf, itemOfField } from "@/state/application-form";
 import { useDriverProfile } from "@/state/driver-profile";
 import { usePhotoProgress } from "@/state/queue";
-
-const firstStepOf = (items) => STEPS.find((step) => items.some((item) => stepOfItem(item) === step)) ?? "check";
 
 /** Where the driver stands, and what to do next. Unless `inFull`, it says nothing when all is well. */
 export function VerificationCard({ inFull }) {
@@ -50,7 +48,7 @@ function UnsentChanges({ profile }) {
   if (!draft || editedItems(draft, profile).length === 0) return null;
   return (
     <Notice icon={Pencil} message={t("verification.changesUnsent")}>
-      <Button kind="secondary" icon={Send} label={t("verification.checkAndSend")} onPress={() => openForm("check")} />
+      <Button kind="secondary" icon={Send} label={t("verification.checkAndSend")} onPress={() => openFormAt()} />
     </Notice>
   );
 }
@@ -83,11 +81,11 @@ function Sending({ photos }) {
 
 function NotSent({ refusal }) {
   const t = useText();
-  const step = firstStepOf([itemOfField(refusal.details?.field)]);
+  const item = itemOfField(refusal.details?.field);
   return (
     <Card {...STANDING_LOOKS.rejected} highlight="danger" title={t("verification.notSent")}>
       <Text>{refusal.code === "photo_missing" ? t("verification.photoLost") : errorText(refusal)}</Text>
-      <Button icon={Pencil} label={t("verification.fix")} onPress={() => openForm(step)} />
+      <Button icon={Pencil} label={t("verification.fix")} onPress={() => openFormAt(item)} />
     </Card>
   );
 }
@@ -132,7 +130,7 @@ function Faults({ profile: { rejectReason, rejectItems } }) {
       {rejectItems.length > 0 && (
         <Text tone="secondary">{t("verification.toFix", { items: itemNames(rejectItems) })}</Text>
       )}
-      <Button icon={Pencil} label={t("verification.fix")} onPress={() => openForm(firstStepOf(rejectItems))} />
+      <Button icon={Pencil} label={t("verification.fix")} onPress={() => openFormAt(firstItemOf(rejectItems))} />
     </>
   );
 }
@@ -159,12 +157,7 @@ function Expiries({ expiries, profile }) {
     .filter((expiry) => !isRenewed(expiry))
     .map(({ paper, daysLeft }) => (
       <Notice key={paper} tone={daysLeft < 0 ? "danger" : "caution"} title={expiryText(paper, daysLeft)}>
-        <Button
-          kind="secondary"
-          icon={Camera}
-          label={t("verification.renew")}
-          onPress={() => openForm(stepOfItem(paper))}
-        />
+        <Button kind="secondary" icon={Camera} label={t("verification.renew")} onPress={() => openFormAt(paper)} />
       </Notice>
     ));
 }
