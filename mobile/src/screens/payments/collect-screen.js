@@ -11,7 +11,6 @@ import { confirm } from "@/components/confirm";
 import { Notice } from "@/components/notice";
 import { Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
-import { useRevealed } from "@/components/scroller";
 import { Text } from "@/components/text";
 import { useText } from "@/locales";
 import { rupees } from "@/locales/format";
@@ -66,7 +65,6 @@ function Collect({ booking }) {
   const isDigital = payment ? payment.method !== "cash" : booking.paymentMethod === "digital";
   const showsQr = Boolean(payeeUpiId) && (isDigital || qrAskedFor);
   const isPayingOnline = payment?.attempt === "checking";
-  const qr = useRevealed(showsQr && !isPayingOnline);
   const collecting = useWrite((method) => confirmCollected(booking, method, bill.due));
 
   // A confirmation cannot be undone, so "Cash collected" keeps its place and no other button ever sits there.
@@ -88,7 +86,7 @@ function Collect({ booking }) {
       {isPayingOnline && <Notice tone="caution" message={t("payments.collect.online")} />}
       {showsQr ? (
         <AmountDue label={t("payments.collect.scan")} amount={bill.due} hint={t("payments.collect.checkOwnApp")}>
-          <UpiQr ref={qr} booking={booking} amount={bill.due} size={216} />
+          <UpiQr reveal={!isPayingOnline} booking={booking} amount={bill.due} size={216} />
           <Text center selectable size="small" tone="secondary">
             {payeeUpiId}
           </Text>

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { upiLink } from "@rules/upi.mjs";
+import { useRevealed } from "@/components/scroller";
 import { corner, palette, space } from "@/design/tokens";
 import { useText } from "@/locales";
 import { rupees } from "@/locales/format";
@@ -10,14 +11,15 @@ const QUIET_ZONE = 14;
 // The gutters of the screen and of the card.
 const MARGINS = 4 * space.gutter;
 
-/** Drawn on the phone, so it needs no signal. */
-export function UpiQr({ booking, amount, size, ref }) {
+/** Drawn on the phone, so it needs no signal. With `reveal`, it scrolls into view whole. */
+export function UpiQr({ booking, amount, size, reveal = false }) {
   const t = useText();
+  const view = useRevealed(reveal);
   const side = Math.min(size, useWindowDimensions().width - MARGINS);
   const link = upiLink({ upiId: booking.payeeUpiId, payeeName: booking.driver?.name, amount });
   return (
     <View
-      ref={ref}
+      ref={view}
       accessible
       role="img"
       aria-label={t("payments.qrLabel", { amount: rupees(amount) })}
