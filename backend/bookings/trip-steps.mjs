@@ -32,7 +32,7 @@ export async function markArrived(ctx, booking, tap = {}) {
   const changes = { arrivedAt: now, waitingFrom: isNear ? Math.max(now, booking.scheduledAt ?? now) : null };
   await moveBooking(ctx, booking, "arrived", { changes, actorId: driverId });
   await withdrawOffer(ctx, { driverId });
-  await tellRider(ctx, booking, "driver_arrived");
+  await tellRider(ctx, booking, "driver_arrived", { regNo: booking.regNo });
 }
 
 /** Returns, not throws, the refusal of a wrong code, so that the try is counted. */

@@ -35,6 +35,12 @@ test("the rider sees the car move, with the time to the pickup and then to the d
   assert.equal((await rider.get(url)).driver.etaMin, 30);
 });
 
+test("the news of the car's arrival names its plate", async (t) => {
+  const { rider, driver } = await (await startWorld(t)).trip("arrived");
+  const { type, payload } = (await rider.get("/notifications")).items.at(-1);
+  assert.deepEqual([type, payload.regNo], ["driver_arrived", driver.profile.vehicle.regNo]);
+});
+
 test("steps out of order are refused", async (t) => {
   const { rider, driver, booking } = await (await startWorld(t)).trip("assigned");
   const url = `/bookings/${booking.id}`;

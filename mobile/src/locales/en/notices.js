@@ -2,7 +2,7 @@ export const notices = {
   other: "There is news about your trip. Take a look.",
 
   driver_assigned: "%{driverName} will drive you, in car %{regNo}.",
-  driver_arrived: "Your driver has arrived. Tell them the code once you are seated.",
+  driver_arrived: "Car %{regNo} has arrived. Tell the driver the code once you are seated.",
   trip_started: "Your trip has started.",
   trip_completed: "You have arrived. Please pay the fare.",
   no_driver: "No driver could be found. Try again, or book for later.",
