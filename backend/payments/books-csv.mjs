@@ -5,7 +5,8 @@ import { indiaClock } from "../../rules/india-time.mjs";
 import { pageOfBooks } from "./books.mjs";
 import { amountDue } from "./store.mjs";
 
-const PAGE_SIZE = 500;
+// The rows of a larger page outlive young garbage collections and swell the heap, and other requests wait longer.
+const PAGE_SIZE = 100;
 
 const indiaTime = (at) => at && indiaClock(at).format("YYYY-MM-DD HH:mm:ss");
 const yesIf = (condition) => (condition ? "yes" : "");
