@@ -1,5 +1,6 @@
 import { PICKUP } from "../backend/testing/samples.mjs";
 import { button, expect, field, heading, option, snap, test, text } from "./support/fixtures.mjs";
+import { openSetup } from "./support/riding.mjs";
 
 // As narrow as a 360-wide phone is with its text at 130%.
 const CRAMPED = { viewport: { width: 277, height: 554 } };
@@ -38,4 +39,14 @@ test("an error out of sight is brought into view, the first of several", async (
   await field(page, "Years of driving (optional)").fill("many");
   await button(page, "Continue").click();
   await expect(field(page, "Name, as on the licence")).toBeInViewport({ ratio: 1 });
+});
+
+test("on a narrow phone with enlarged text, words stay whole and all five stars fit", async ({ world, open }) => {
+  const tiny = { viewport: { width: 246, height: 492 } };
+  const { page } = await openSetup({ world, open }, tiny);
+  await expect.poll(() => linesOfFirstWord(text(page, /^Hatchback$/))).toBe(1);
+
+  const { rider, booking } = await world.trip("completed");
+  const rating = await open(rider, { path: `/rider/rate/${booking.id}`, ...tiny });
+  await expect(option(rating, "5 stars")).toBeInViewport({ ratio: 1 });
 });

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { corner, fills, palette, size, space, tint } from "@/design/tokens";
 import { Icon } from "./icon";
 import { InEvenRow } from "./layout";
+import { useIsTiny } from "./screen-size";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -11,16 +12,19 @@ const LABEL_TONES = { primary: "white", secondary: "primary", danger: "danger", 
 
 export function Button({ label, icon, kind = "primary", busy, disabled, style, ...props }) {
   const tone = LABEL_TONES[kind];
+  const isPaired = use(InEvenRow);
+  const isTiny = useIsTiny();
+  const hasIcon = icon && !(isPaired && isTiny);
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={Boolean(disabled || busy)}
       {...props}
-      style={[styles.button, styles[kind], use(InEvenRow) && styles.tall, style]}
+      style={[styles.button, styles[kind], isPaired && styles.paired, style]}
     >
       {kind === "primary" && <LinearGradient {...fills.action} style={StyleSheet.absoluteFill} />}
-      {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon icon={icon} tone={tone} />}
+      {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : hasIcon && <Icon icon={icon} tone={tone} />}
       <Text bold center tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -52,7 +56,7 @@ const styles = StyleSheet.create({
   secondary: { borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.tile },
   danger: { borderWidth: 1, borderColor: tint("danger", 0.5), backgroundColor: tint("danger", 0.08) },
   quiet: { minHeight: size.target },
-  tall: { flexGrow: 1 },
+  paired: { flexGrow: 1, paddingHorizontal: space.close },
   label: { flexShrink: 1 },
   square: {
     width: size.target,

@@ -1,6 +1,6 @@
 import { IconDisc } from "./icon";
 import { Column, Row } from "./layout";
-import { useIsCramped } from "./screen-size";
+import { useIsCramped, useIsTiny } from "./screen-size";
 import { Text } from "./text";
 import { space } from "@/design/tokens";
 
@@ -10,9 +10,10 @@ import { space } from "@/design/tokens";
  */
 export function Caption({ icon, tone, left, title, titleSize, isName, subtitle, right }) {
   const isCramped = useIsCramped();
+  const isTiny = useIsTiny();
   return (
     <Row gap={space.block}>
-      {!(isName && isCramped) && (left ?? (icon && <IconDisc icon={icon} tone={tone} />))}
+      {!(isName && isCramped) && (left ?? (icon && !isTiny && <IconDisc icon={icon} tone={tone} />))}
       <Column grow gap={0}>
         <Text bold size={isCramped ? "body" : titleSize}>
           {title}

@@ -3,6 +3,7 @@ import { Dimensions } from "react-native";
 import { WIDE_FROM } from "@/design/tokens";
 
 const CRAMPED_BELOW = 340;
+const TINY_BELOW = 270;
 
 function subscribe(onChange) {
   const subscription = Dimensions.addEventListener("change", onChange);
@@ -14,5 +15,10 @@ const useWindowFact = (read) => useSyncExternalStore(subscribe, () => read(Dimen
 
 export const useIsWide = () => useWindowFact(({ width }) => width >= WIDE_FROM);
 
+const useIsNarrowerThan = (points) => useWindowFact(({ width, fontScale }) => width / fontScale < points);
+
 /** True on a narrow phone, and on an ordinary one whose text is enlarged. */
-export const useIsCramped = () => useWindowFact(({ width, fontScale }) => width / fontScale < CRAMPED_BELOW);
+export const useIsCramped = () => useIsNarrowerThan(CRAMPED_BELOW);
+
+/** True on a narrow phone whose text is also enlarged. Icons give their room to words there, which would break in two. */
+export const useIsTiny = () => useIsNarrowerThan(TINY_BELOW);

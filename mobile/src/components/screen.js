@@ -63,9 +63,9 @@ function Header({ title, subtitle, back, brand, right }) {
   const t = useText();
   const isCramped = useIsCramped();
   // A lone word, such as a name, shrinks or is cut short. It never breaks across lines.
-  const fit = title.includes(" ") ? { numberOfLines: 2 } : { numberOfLines: 1, adjustsFontSizeToFit: true };
+  const fit = title.includes(" ") ? { numberOfLines: 3 } : { numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
-    <Row gap={space.block} style={styles.header}>
+    <Row gap={isCramped ? space.close : space.block} style={styles.header}>
       {back && <IconButton icon={ChevronLeft} label={t("common.back")} onPress={back === true ? goBack : back} />}
       {brand && !(isCramped && right) && <BrandMark />}
       <Column grow gap={0}>
@@ -73,7 +73,7 @@ function Header({ title, subtitle, back, brand, right }) {
           {title}
         </Heading>
         {Boolean(subtitle) && (
-          <Text size="small" tone="muted" numberOfLines={2}>
+          <Text size="small" tone="muted" numberOfLines={3}>
             {subtitle}
           </Text>
         )}

@@ -26,7 +26,7 @@ export function Stars({ count }) {
 export function StarChoice({ label, value, onChange }) {
   const t = useText();
   return (
-    <Row gap={0} role="radiogroup" aria-label={label}>
+    <Row gap={0} role="radiogroup" aria-label={label} style={styles.choice}>
       {SCALE.map((star) => (
         <Touchable
           key={star}
@@ -44,5 +44,6 @@ export function StarChoice({ label, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  target: { width: size.target + 2, height: size.button, alignItems: "center", justifyContent: "center" }
+  choice: { maxWidth: "100%" },
+  target: { flexShrink: 1, width: size.target + 2, height: size.button, alignItems: "center", justifyContent: "center" }
 });

@@ -4,6 +4,7 @@ import { corner, palette, size, space, tint } from "@/design/tokens";
 import { Caption } from "./caption";
 import { Icon } from "./icon";
 import { Row } from "./layout";
+import { useIsTiny } from "./screen-size";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -36,6 +37,7 @@ export function Tile({ selected, disabled, onPress, label, role, style, children
 
 /** Two or three options side by side, of which one is chosen. */
 export function Choice({ label, options, value, onChange }) {
+  const isTiny = useIsTiny();
   return (
     <Row even role="radiogroup" aria-label={label}>
       {options.map((option) => {
@@ -49,7 +51,7 @@ export function Choice({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={styles.option}
           >
-            {option.icon && <Icon icon={option.icon} tone={selected ? "accent" : "secondary"} />}
+            {option.icon && !isTiny && <Icon icon={option.icon} tone={selected ? "accent" : "secondary"} />}
             <Text bold center tone={selected ? "primary" : "secondary"} style={styles.optionLabel}>
               {option.label}
             </Text>

@@ -6,6 +6,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { IconDisc } from "@/components/icon";
 import { Column } from "@/components/layout";
+import { useIsTiny } from "@/components/screen-size";
 import { Text } from "@/components/text";
 import { Tile } from "@/components/tile";
 import { space } from "@/design/tokens";
@@ -42,10 +43,11 @@ export function VehicleCards({ trip, options, minHeight, onLayout }) {
 
 const VehicleCard = memo(function VehicleCard({ vehicleClass, seats, fare, passengers, selected }) {
   const t = useText();
+  const isTiny = useIsTiny();
   const isTooSmall = seats < passengers;
   return (
     <Tile
-      left={<IconDisc icon={ICONS[vehicleClass]} tone={selected ? "accent" : "violet"} size={40} />}
+      left={!isTiny && <IconDisc icon={ICONS[vehicleClass]} tone={selected ? "accent" : "violet"} size={40} />}
       title={t(`common.vehicle.${vehicleClass}`)}
       subtitle={isTooSmall ? t("rider.setup.tooSmall", { seats, passengers }) : t("common.seats", { count: seats })}
       right={<Text size="title">{rupees(fare)}</Text>}
