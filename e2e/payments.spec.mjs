@@ -67,11 +67,11 @@ test("a payment that is not confirmed yet warns against paying twice, then gives
   await snap(page, "pay-checking-hi");
   await button(page, "नकद दें").click();
   await see(page, "पहला भुगतान अब भी पहुँच सकता है");
-  await page.keyboard.press("Escape");
 
   await settle(world, trip, "paid", "lose");
   await world.advance(MINUTE);
   await see(page, "₹460 का भुगतान हुआ");
+  await expect(button(page, "फिर भी चुकाएँ")).toHaveCount(0);
   await snap(page, "receipt-hi");
   await button(page, "शेयर करें").click();
   await see(page, "रसीद कॉपी हो गई");

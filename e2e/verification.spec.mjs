@@ -110,7 +110,7 @@ test("apply, be rejected, fix one photo, be approved, and drive a rider who open
   await see(phone, "To fix: Driving licence");
   await snap(phone, "verification-rejected");
   await button(phone, "Fix and send again").click();
-  await see(phone, "Needs correcting");
+  await see(phone, "Needs fixing");
   await snap(phone, "verification-fix");
   await photograph(phone, "Retake: Driving licence", "licence");
   await button(phone, "Continue").click();

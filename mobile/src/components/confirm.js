@@ -1,3 +1,4 @@
+import { useEffect, useId } from "react";
 import { create } from "zustand";
 import { useText } from "@/locales";
 import { Button } from "./button";
@@ -15,6 +16,19 @@ export function confirm(question) {
     };
     useQuestion.setState({ question, answer });
   });
+}
+
+/** `confirm` for a component. Its question goes when it does: "Pay anyway?" must not stay over a receipt. */
+export function useConfirm() {
+  const askerId = useId();
+  useEffect(
+    () => () => {
+      const { question, answer } = useQuestion.getState();
+      if (question?.askerId === askerId) answer(false);
+    },
+    [askerId]
+  );
+  return (question) => confirm({ ...question, askerId });
 }
 
 export function ConfirmHost() {

@@ -54,7 +54,7 @@ export const verification = {
     retakeOf: "Retake: %{label}",
     enlarge: "Enlarge: %{label}",
     turn: "Turn the photo",
-    rejected: "Needs correcting",
+    rejected: "Needs fixing",
     kept: "Saved on this phone",
     sending: "Uploading",
     sent: "Uploaded"

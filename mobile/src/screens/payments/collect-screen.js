@@ -7,7 +7,7 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import { useState } from "react";
 
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Notice } from "@/components/notice";
 import { Placeholder } from "@/components/placeholder";
 import { Screen } from "@/components/screen";
@@ -112,6 +112,7 @@ function Collect({ booking }) {
 
 function NotPaid({ booking }) {
   const t = useText();
+  const confirm = useConfirm();
   const reporting = useWrite(async () => {
     const question = { title: t("payments.collect.notPaidTitle"), message: t("payments.collect.notPaidHint") };
     if (!(await confirm({ ...question, confirmLabel: t("payments.collect.report") }))) return;

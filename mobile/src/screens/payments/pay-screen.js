@@ -6,7 +6,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Star from "lucide-react-native/icons/star";
 
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Notice } from "@/components/notice";
 import { Screen } from "@/components/screen";
 import { useText } from "@/locales";
@@ -81,6 +81,7 @@ function Pay({ booking }) {
 
 function WaysToPay({ booking, way }) {
   const t = useText();
+  const confirm = useConfirm();
   const { amount, attempt } = booking.payment;
   const paying = useWrite(async (pay) => {
     const warning = { title: t("payments.pay.againTitle"), message: t("payments.pay.againHint") };

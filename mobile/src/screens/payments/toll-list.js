@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { IconButton } from "@/components/button";
 import { Caption } from "@/components/caption";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { ZoomablePhoto } from "@/components/photo";
 import { corner, size } from "@/design/tokens";
 import { useText } from "@/locales";
@@ -14,6 +14,7 @@ import { useWrite } from "@/state/reads";
 /** Each toll with its proof, which opens full size. */
 export function TollList({ booking, removable }) {
   const t = useText();
+  const confirm = useConfirm();
   const removing = useWrite(async (toll) => {
     const title = t("payments.toll.removeTitle", { amount: rupees(toll.amount) });
     if (await confirm({ title, confirmLabel: t("payments.toll.remove"), danger: true }))

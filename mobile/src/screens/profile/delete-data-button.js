@@ -1,7 +1,7 @@
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { DAYS_TO_ERASURE } from "@rules/deletion.mjs";
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Dialog } from "@/components/dialog";
 import { errorText, useText } from "@/locales";
 import { showMessage } from "@/state/notify";
@@ -11,6 +11,7 @@ import { useWrite } from "@/state/reads";
 
 export function DeleteDataButton({ role }) {
   const t = useText();
+  const confirm = useConfirm();
   const unsent = useUnsentCount();
   const deletion = useWrite(deleteMyData, { quiet: true });
   const days = DAYS_TO_ERASURE;

@@ -13,7 +13,7 @@ import { TEXT_LIMITS } from "@rules/text-limits.mjs";
 import { Button, IconButton } from "@/components/button";
 import { CallOfficeTile } from "@/components/call-office-tile";
 import { Card } from "@/components/card";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Screen } from "@/components/screen";
 import { Choice, Tile } from "@/components/tile";
 import { useLanguage, useText } from "@/locales";
@@ -99,6 +99,7 @@ function NameCard({ user }) {
 
 function SignOutButton() {
   const t = useText();
+  const confirm = useConfirm();
   const unsent = useUnsentCount();
 
   async function leave() {

@@ -1,5 +1,5 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Tile } from "@/components/tile";
 import { useText } from "@/locales";
 import { updateUser } from "@/state/account";
@@ -24,6 +24,7 @@ function ForNewDriver() {
 
 function SwitchTo({ role }) {
   const t = useText();
+  const confirm = useConfirm();
   const title = t(`profile.switchRole.${role}`);
   const switching = useWrite(async () => {
     const question = { title, message: t("profile.switchRole.until"), confirmLabel: t("profile.switchRole.confirm") };

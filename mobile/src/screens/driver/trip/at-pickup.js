@@ -4,7 +4,7 @@ import { useState } from "react";
 import { hasPassed } from "@rules/cancellation.mjs";
 import { Button } from "@/components/button";
 import { CodeField } from "@/components/code-field";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Notice } from "@/components/notice";
 import { Text } from "@/components/text";
 import { errorText, useText } from "@/locales";
@@ -78,6 +78,7 @@ export function AtPickup({ booking, onChecking }) {
 
 function RiderNoShow({ booking }) {
   const t = useText();
+  const confirm = useConfirm();
   const isAllowed = useAtServerTime((now) => hasPassed(booking.riderNoShowAt, now));
   const reporting = useWrite(async () => {
     const question = {
@@ -98,6 +99,7 @@ function RiderNoShow({ booking }) {
 
 function ReportButton({ booking }) {
   const t = useText();
+  const confirm = useConfirm();
   const reporting = useWrite(async () => {
     const question = {
       title: t("driver.reportTitle"),

@@ -1,6 +1,6 @@
 import { STRIKES_TO_SUSPEND } from "@rules/cancellation.mjs";
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { useText } from "@/locales";
 import { cancelBooking } from "@/state/bookings";
 import { useDriverState } from "@/state/driver-duty";
@@ -8,6 +8,7 @@ import { useWrite } from "@/state/reads";
 
 export function GiveUpButton({ booking }) {
   const t = useText();
+  const confirm = useConfirm();
   const strikes = useDriverState().profile?.strikes ?? 0;
   const givingUp = useWrite(async () => {
     const isLast = strikes + 1 >= STRIKES_TO_SUSPEND;

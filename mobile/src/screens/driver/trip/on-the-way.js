@@ -3,7 +3,7 @@ import Flag from "lucide-react-native/icons/flag";
 import { NEARBY_KM } from "@rules/cancellation.mjs";
 import { straightKm } from "@rules/distance.mjs";
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { useText } from "@/locales";
@@ -16,6 +16,7 @@ import { CarMap, NavigateButton, RiderCard, TripFrame } from "./trip-frame";
 
 export function OnTheWay({ booking }) {
   const t = useText();
+  const confirm = useConfirm();
   const isCodeUnchecked = useUnsentSteps(booking.id).some((step) => step.type === "start");
 
   // Always asked: it cannot be undone, and no toll can be added after it.

@@ -4,7 +4,7 @@ import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import { NEARBY_KM } from "@rules/cancellation.mjs";
 import { straightKm } from "@rules/distance.mjs";
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { useText } from "@/locales";
@@ -20,6 +20,7 @@ import { CarMap, NavigateButton, RiderCard, TripFrame } from "./trip-frame";
 
 export function ToPickup({ booking }) {
   const t = useText();
+  const confirm = useConfirm();
   const { online, trip } = useDriverState();
   const isDue = useAtServerTime((now) => isLive(booking, now)) && (!trip || trip.id === booking.id);
 

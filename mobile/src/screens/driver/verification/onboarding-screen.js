@@ -3,7 +3,7 @@ import Send from "lucide-react-native/icons/send";
 import Undo from "lucide-react-native/icons/undo-2";
 import { useEffect } from "react";
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { useScreenBack } from "@/components/screen-back";
 import { Notice } from "@/components/notice";
 import { Pill } from "@/components/pill";
@@ -37,6 +37,7 @@ export function OnboardingScreen() {
 
 function Application({ driver }) {
   const t = useText();
+  const confirm = useConfirm();
   const { step: firstStep, item: firstItem } = useLocalSearchParams();
   const form = useApplicationForm(driver, { firstStep, firstItem, onLeave: goBack });
   useScreenBack(form.back);

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { endsApproval, expiringPapers, fieldOf } from "@rules/driver-papers.mjs";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { errorText, useText } from "@/locales";
 import { itemNames } from "@/screens/papers/paper-texts";
 import { useApplicationDraft } from "@/state/application-draft";
@@ -29,6 +29,7 @@ function refusedField(unsent, draft) {
 /** Leads through the steps: all of them the first time, and afterwards only those that need something. */
 export function useApplicationForm({ profile, unsent, now }, { firstStep, firstItem, onLeave }) {
   const t = useText();
+  const confirm = useConfirm();
   const application = useApplicationDraft({ profile, unsent });
   const { draft } = application;
   const [step, setStep] = useState(STEPS.includes(firstStep) ? firstStep : draft.step);

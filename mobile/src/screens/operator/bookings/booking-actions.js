@@ -5,7 +5,7 @@ import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { canBecome, isActive, isFinished, needsDriver } from "@rules/booking-states.mjs";
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { useText } from "@/locales";
 import { dayAndTime } from "@/locales/format";
 import { serverNow } from "@/services/clock";
@@ -16,6 +16,7 @@ import { DriverChoices } from "./driver-choices";
 
 export function BookingActions({ booking, onOpen }) {
   const t = useText();
+  const confirm = useConfirm();
   const action = useBookingAction(booking.id);
   const [changingDriver, setChangingDriver] = useState(false);
   const [question, setQuestion] = useState(null);

@@ -5,7 +5,7 @@ import Undo from "lucide-react-native/icons/undo-2";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { Button } from "@/components/button";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { Row } from "@/components/layout";
 import { Notice } from "@/components/notice";
 import { useIsCramped } from "@/components/screen-size";
@@ -30,6 +30,7 @@ function useDecision({ userId, name }) {
 /** Approve and Reject, for the version that was on screen when the operator began to look. */
 export function ReviewButtons({ driver, concerns, onDecided }) {
   const t = useText();
+  const confirm = useConfirm();
   const isCramped = useIsCramped();
   const { decide, busy, error, reset } = useDecision(driver);
   const [version, setVersion] = useState(driver.version);
@@ -86,6 +87,7 @@ export function ReviewButtons({ driver, concerns, onDecided }) {
 
 export function SuspensionButton({ driver }) {
   const t = useText();
+  const confirm = useConfirm();
   const decision = useDecision(driver);
   const [isAsking, setAsking] = useState(false);
   const wordsOf = (kind) => ({

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { parseDegrees } from "@rules/place-fields.mjs";
-import { confirm } from "@/components/confirm";
+import { useConfirm } from "@/components/confirm";
 import { errorText, useText } from "@/locales";
 import { placeName } from "@/locales/format";
 import { showMessage } from "@/state/notify";
@@ -24,6 +24,7 @@ function problemsOf(texts, t) {
 /** The place being added or corrected, if any. `open({})` starts a new one and `open(null)` closes the form. */
 export function usePlaceDraft() {
   const t = useText();
+  const confirm = useConfirm();
   const [draft, setDraft] = useState(null);
   const saving = useSavePlace();
   const problems = draft ? problemsOf(draft.texts, t) : {};
