@@ -5,7 +5,7 @@ import { palette, space, tint } from "@/design/tokens";
 import { distance } from "@/locales/format";
 import { Text } from "../text";
 import { BADGE_SIZE, MarkerBadge } from "./marker-badge";
-import { isLabelAbove, LINE_HEIGHT, MARKER_WIDTH, placeTexts } from "./place-texts";
+import { isLabelAbove, LINE_HEIGHT, MARKER_WIDTH, placeTexts, withLabelIfItFits } from "./place-texts";
 import { project, scaleBar } from "./projection";
 
 const GLIDE_MS = 900;
@@ -13,7 +13,8 @@ const GLIDE_MS = 900;
 const gridOrigin = (view) => ({ lat: Math.round(view.lat), lng: Math.round(view.lng) });
 
 /** The map without tiles: markers, the straight line, a scale and the places around, at their true positions. */
-export function DrawnMap({ view, frame, markers, line, places, hasControls }) {
+export function DrawnMap({ view, frame, markers: labelled, line, places, hasControls }) {
+  const markers = labelled.map((marker) => withLabelIfItFits(marker, view, frame));
   const at = (point) => project(point, view, frame);
   const scale = scaleBar(view);
   const { scaleBox, labels } = placeTexts({ places, markers, line, view, frame, hasControls });

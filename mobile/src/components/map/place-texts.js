@@ -30,6 +30,12 @@ function markerBox(marker, view, frame) {
     : { ...box, bottom: box.bottom + LINE_HEIGHT };
 }
 
+/** On a map too low for it, a label is left out, not cut in half. */
+export function withLabelIfItFits(marker, view, frame) {
+  const { top, bottom } = markerBox(marker, view, frame);
+  return top >= 0 && bottom <= frame.height ? marker : { ...marker, label: undefined };
+}
+
 function boxesAlong([from, to]) {
   return Array.from({ length: LINE_STEPS }, (_, step) => {
     const [x, y] = ["x", "y"].map((axis) => from[axis] + ((to[axis] - from[axis]) * step) / LINE_STEPS);

@@ -1,4 +1,4 @@
-import { placeTexts } from "../place-texts";
+import { placeTexts, withLabelIfItFits } from "../place-texts";
 import { fitted } from "../projection";
 
 const FRAME = { width: 288, height: 150 };
@@ -28,4 +28,17 @@ test("no name is printed across the line", () => {
   ];
   const { labels } = placeTexts({ places, markers: line, line, view: fitted(line, frame), frame });
   expect(labels.map(({ name }) => name)).toEqual(["Asandra"]);
+});
+
+test("the ends keep their labels, except on a map too low to hold them", () => {
+  const ends = [
+    { ...MIDDLE, label: "Zaidpur" },
+    { lat: 26.9, lng: 81.2, label: "Barabanki" }
+  ];
+  const labelsAt = (height) => {
+    const frame = { ...FRAME, height };
+    return ends.map((end) => withLabelIfItFits(end, fitted(ends, frame), frame).label);
+  };
+  expect(labelsAt(125)).toEqual(["Zaidpur", "Barabanki"]);
+  expect(labelsAt(100)).toEqual([undefined, undefined]);
 });
