@@ -2,6 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { SECOND } from "../rules/india-time.mjs";
 import { WEB_DIR } from "./config.mjs";
+import { loadBundledList } from "./places/bundled-list.mjs";
 import { startSweeping } from "./sweep.mjs";
 
 const LONGEST_GOODBYE = 20 * SECOND;
@@ -19,6 +20,8 @@ export async function runServer({ app, ctx }, { host, port }) {
     throw LISTEN_PROBLEMS[error.code] ? new Error(`Port ${port} ${LISTEN_PROBLEMS[error.code]}`) : error;
   });
   const stopSweeping = startSweeping(ctx);
+  // Begun now, so that the first rider to search does not wait most of a second for it.
+  loadBundledList();
 
   async function shutDown() {
     // Fastify closes only the connections that are idle now, not those that become so.

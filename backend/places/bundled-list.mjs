@@ -59,7 +59,7 @@ export function findBundledPlace({ index }, id) {
 
 let loading;
 
-/** Read on first use, once in a process, and never changed afterwards. */
+/** Read once in a process, and never changed afterwards. */
 export function loadBundledList() {
   return (loading ??= load());
 }
