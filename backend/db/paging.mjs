@@ -17,7 +17,8 @@ export async function pageOf(query, { by, direction = "asc", cursor, size = PAGE
     paged = paged.where(sql`(${columns})`, direction === "asc" ? ">" : "<", sql`(${sql.join(key)})`);
   }
   const found = await paged.execute();
-  const rows = found.slice(0, size);
+  // Moved, not copied: on a busy server V8 makes the driver's result old at birth, and rows left in it swell the heap.
+  const rows = found.splice(0, size);
   const keyOf = (row) => by.map((column) => row[column.split(".").at(-1)]).join(".");
-  return { rows, next: found.length > size ? keyOf(rows.at(-1)) : null };
+  return { rows, next: found.length > 0 ? keyOf(rows.at(-1)) : null };
 }
