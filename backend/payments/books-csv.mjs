@@ -5,7 +5,7 @@ import { indiaClock } from "../../rules/india-time.mjs";
 import { pageOfBooks } from "./books.mjs";
 import { amountDue } from "./store.mjs";
 
-// The rows of a larger page outlive young garbage collections and swell the heap, and other requests wait longer.
+// Other requests wait while a page is turned into text.
 const PAGE_SIZE = 100;
 
 const indiaTime = (at) => at && indiaClock(at).format("YYYY-MM-DD HH:mm:ss");

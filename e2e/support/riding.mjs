@@ -2,8 +2,8 @@ import { DROP, PICKUP } from "../../backend/testing/samples.mjs";
 import { button, expect, option } from "./fixtures.mjs";
 
 /** A rider at the pickup whose saved Market is 30 km off: ₹460 in a sedan by day. */
-async function riderWithMarket(world, profile) {
-  const rider = await world.rider(profile);
+async function riderWithMarket(world) {
+  const rider = await world.rider();
   await rider.post("/me/places", { label: "market", lat: DROP.lat, lng: DROP.lng, addressText: DROP.text });
   return rider;
 }
